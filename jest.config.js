@@ -1,0 +1,27 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dist/'],
+};
+
+/** Phone adapters and screens, under jest-expo's preset for one system. */
+const phone = (system) => ({
+  ...shared,
+  displayName: system,
+  preset: `jest-expo/${system}`,
+  testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/phone/'],
+      transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    },
+    phone('android'),
+    phone('ios'),
+  ],
+};
