@@ -1,0 +1,2 @@
+export { checkFormat, NewerFormatError } from './format';
+export { Table } from './table';

@@ -1,0 +1,57 @@
+export const STORAGE_ROOTS = ['internal', 'external'] as const;
+export type StorageRoot = (typeof STORAGE_ROOTS)[number];
+
+/** A file or folder. The path is relative to its root, whose location can change between launches. */
+export interface FileRef {
+  root: StorageRoot;
+  path: string;
+}
+
+export interface FileEntry {
+  name: string;
+  isFolder: boolean;
+  size: number;
+  /** Milliseconds since the epoch. */
+  modifiedAt: number;
+}
+
+export interface WorkOptions {
+  signal?: AbortSignal;
+  onProgress?: (bytesDone: number) => void;
+}
+
+export type StorageFault = 'full' | 'unavailable' | 'not_found' | 'io';
+
+/** `unavailable` means the volume is not mounted, so nothing is known about the file. */
+export class StorageError extends Error {
+  override readonly name = 'StorageError';
+  constructor(
+    readonly fault: StorageFault,
+    detail: string = fault,
+  ) {
+    super(detail);
+  }
+}
+
+/** Every method rejects with a `StorageError`. Writers create missing parent folders. */
+export interface FileStore {
+  /** Null when nothing is there. */
+  stat(file: FileRef): Promise<FileEntry | null>;
+  /** The folder's direct children; none when it does not exist. */
+  list(folder: FileRef): Promise<FileEntry[]>;
+  readText(file: FileRef): Promise<string>;
+  /** Replaces a small file. A kill leaves the old content or the new, never part of either. */
+  write(file: FileRef, content: string | Uint8Array): Promise<void>;
+  /** Adds to the end of a file, creating it when absent. */
+  append(file: FileRef, bytes: Uint8Array): Promise<void>;
+  /** Renames a file within one root, replacing what is at `to`. */
+  rename(from: FileRef, to: FileRef): Promise<void>;
+  /** Streams a file to any root. A failed or aborted copy can leave part of `to` behind. */
+  copy(from: FileRef, to: FileRef, options?: WorkOptions): Promise<void>;
+  /** Deletes a file, or a folder with all it holds. Succeeds when nothing is there. */
+  remove(target: FileRef): Promise<void>;
+  /** Lower-case hex digest of the bytes on disk. */
+  sha256(file: FileRef, options?: WorkOptions): Promise<string>;
+  /** An address that images, players and the page view can load until it is released. */
+  openUri(file: FileRef): Promise<{ uri: string; release(): void }>;
+}
