@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { space } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Text } from './Text';
+
+interface GroupRowProps extends Omit<TapProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  detail?: string;
+  value?: string;
+  danger?: boolean;
+  /** Replaces the chevron of a row that can be pressed; null shows nothing. */
+  end?: ReactNode;
+  /** A control or meter under the label. */
+  children?: ReactNode;
+}
+
+export function GroupRow({ label, icon, detail, value, danger, end, children, ...tap }: GroupRowProps) {
+  const chevron = tap.onPress && <Icon name="chevron-right" size={18} color="muted" mirrored />;
+  const content = (
+    <>
+      <View style={styles.line}>
+        {icon && <Icon name={icon} color={danger ? 'danger' : 'muted'} />}
+        <View style={styles.words}>
+          <View style={styles.heading}>
+            <Text color={danger ? 'danger' : 'text'} style={styles.shrink}>
+              {label}
+            </Text>
+            {value && (
+              <Text variant="small" color="muted" style={styles.shrink}>
+                {value}
+              </Text>
+            )}
+          </View>
+          {detail && (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {end === undefined ? chevron : end}
+      </View>
+      {children}
+    </>
+  );
+  return tap.onPress ? (
+    <Tap style={styles.row} {...tap}>
+      {content}
+    </Tap>
+  ) : (
+    <View style={styles.row} testID={tap.testID}>
+      {content}
+    </View>
+  );
+}
+
+interface SwitchRowProps extends Pick<GroupRowProps, 'label' | 'icon' | 'detail'> {
+  on: boolean;
+  onChange(on: boolean): void;
+}
+
+export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
+  const control = <Switch value={on} onValueChange={onChange} aria-label={row.label} hitSlop={space.md} />;
+  return <GroupRow {...row} end={control} />;
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, justifyContent: 'center', gap: space.md, padding: space.lg },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  shrink: { flexShrink: 1 },
+});

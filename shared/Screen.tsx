@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { createContext, useContext, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCommonText } from '@/lib/i18n';
+import { size, space, themedStyles } from '@/theme';
+import { IconButton } from './IconButton';
+import { goBack } from './navigation';
+import { Text } from './Text';
+
+/** True for screens under the floating tab bar. */
+export const InTabsContext = createContext(false);
+
+/**
+ * The content's width, and the padding for a list's `contentContainerStyle` that centres it and keeps
+ * it clear of notches, the home bar and the tab bar.
+ */
+export function useContentFrame(maxWidth: number = size.column) {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const inTabs = useContext(InTabsContext);
+  const side = Math.max(space.lg + Math.max(insets.left, insets.right), (window.width - maxWidth) / 2);
+  const paddingBottom = insets.bottom + space.xl + (inTabs ? size.tabBar + space.md : 0);
+  return { width: window.width - 2 * side, padding: { paddingHorizontal: side, paddingBottom } };
+}
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+/** A tab gets a large title and the way to Settings; a pushed screen gets the way back. */
+export function Screen({ title, subtitle, actions, maxWidth, children }: ScreenProps) {
+  const t = useCommonText();
+  const styles = useStyles();
+  const inTabs = useContext(InTabsContext);
+  const { top } = useSafeAreaInsets();
+  const { paddingHorizontal } = useContentFrame(maxWidth).padding;
+  return (
+    <View role="main" style={[styles.screen, { paddingTop: top }]}>
+      <View style={[styles.header, { paddingHorizontal }]}>
+        {!inTabs && <IconButton icon="arrow-left" mirrored tone="card" label={t('back')} onPress={goBack} />}
+        <View style={styles.titles}>
+          <Text
+            variant={inTabs ? 'display' : 'title'}
+            role="heading"
+            numberOfLines={inTabs ? 1 : 2}
+            maxFontSizeMultiplier={1.2}
+          >
+            {title}
+          </Text>
+          {subtitle && (
+            <Text variant="small" color="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
+        {inTabs && (
+          <IconButton
+            icon="settings"
+            tone="card"
+            label={t('settings')}
+            onPress={() => router.navigate('/settings')}
+          />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A screen whose few blocks scroll together. Long lists use `Screen` with `useContentFrame`. */
+export function ScrollScreen({ children, ...screen }: ScreenProps) {
+  const styles = useStyles();
+  const { padding } = useContentFrame(screen.maxWidth);
+  return (
+    <Screen {...screen}>
+      <ScrollView contentContainerStyle={[styles.blocks, padding]} keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.lg },
+  titles: { flex: 1 },
+  blocks: { flexGrow: 1, gap: space.xl },
+}));

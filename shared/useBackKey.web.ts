@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+
+const listeners: unknown[] = [];
+
+/** Takes the Escape key while mounted. The component mounted last gets it. */
+export function useBackKey(onBack: () => void): void {
+  const handle = useEffectEvent(onBack);
+  useEffect(() => {
+    const listener = (event: KeyboardEvent) => {
+      if (event.key === 'Escape' && listeners.at(-1) === listener) handle();
+    };
+    listeners.push(listener);
+    document.addEventListener('keyup', listener);
+    return () => {
+      listeners.splice(listeners.indexOf(listener), 1);
+      document.removeEventListener('keyup', listener);
+    };
+  }, []);
+}

@@ -1,0 +1,5 @@
+export type { ColorName, Colors } from './colors';
+export { ThemeContext, themedStyles, THEMES, useColors, type Theme } from './context';
+export { motion, radius, size, space } from './metrics';
+export { paperTheme } from './paper';
+export { SERIF, typeScales, type TypeRole } from './type';
