@@ -1,0 +1,3 @@
+export { useCatalogSync } from './hooks/useCatalogSync';
+export { catalogOf, type CatalogProblem } from './lib/catalog';
+export { CatalogBookSchema, type CatalogBook } from './lib/catalogBook';

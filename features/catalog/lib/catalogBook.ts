@@ -1,0 +1,33 @@
+import * as v from 'valibot';
+import { GRADE_IDS } from '@/lib/grades';
+
+/** Spreadsheets export ids, grades and editions as numbers. U+FFFD marks text saved in another encoding. */
+const text = (maxLength: number) =>
+  v.pipe(
+    v.union([v.string(), v.number()]),
+    v.transform(String),
+    v.trim(),
+    v.nonEmpty(),
+    v.maxLength(maxLength),
+    v.excludes('\uFFFD'),
+  );
+
+const digits = v.pipe(v.string(), v.trim(), v.digits(), v.transform(Number));
+
+export const CatalogBookSchema = v.object({
+  id: text(200),
+  gradeId: v.pipe(text(2), v.toLowerCase(), v.picklist(GRADE_IDS)),
+  subject: text(200),
+  title: text(1000),
+  edition: text(100),
+  language: v.pipe(text(35), v.toLowerCase()),
+  fileUrl: text(8000),
+  format: v.pipe(text(3), v.toLowerCase(), v.picklist(['pdf', 'rar'])),
+  sizeBytes: v.pipe(v.union([v.number(), digits]), v.safeInteger(), v.minValue(1)),
+  sha256: v.pipe(v.string(), v.trim(), v.toLowerCase(), v.hash(['sha256'])),
+  isNew: v.nullish(v.boolean(), false),
+  ttsEnabled: v.nullish(v.boolean(), false),
+  simulationIds: v.nullish(v.pipe(v.array(text(200)), v.maxLength(200)), []),
+});
+
+export type CatalogBook = v.InferOutput<typeof CatalogBookSchema>;
