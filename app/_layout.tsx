@@ -1,0 +1,1 @@
+export { RootLayout as default, CrashView as ErrorBoundary } from '@/features/shell';

@@ -1,0 +1,1 @@
+export { GradeView as default } from '@/features/settings';

@@ -1,0 +1,2 @@
+export { GradeView } from './views/GradeView';
+export { SettingsView } from './views/SettingsView';

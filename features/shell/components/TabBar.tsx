@@ -1,0 +1,95 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useCommonText, useIsRtl } from '@/lib/i18n';
+import { Icon, Tap, Text } from '@/shared';
+import { motion, radius, size, space, themedStyles } from '@/theme';
+import { useText } from '../strings';
+
+export const TABS = [
+  { name: 'library', icon: 'book-open' },
+  { name: 'downloads', icon: 'download' },
+  { name: 'notes', icon: 'edit-3' },
+  { name: 'simulations', icon: 'aperture' },
+] as const;
+
+const MAX_WIDTH = 440;
+const BORDER = 1;
+const SLIDE = { duration: motion.slide, easing: Easing.out(Easing.cubic) };
+
+interface TabBarProps extends BottomTabBarProps {
+  downloadsInProgress: number;
+}
+
+export function TabBar({ state, navigation, insets, downloadsInProgress }: TabBarProps) {
+  const t = useText();
+  const common = useCommonText();
+  const styles = useStyles();
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * space.md);
+  const slot = (width - 2 * (space.xs + BORDER)) / TABS.length;
+  const shift = state.index * slot * (useIsRtl() ? -1 : 1);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(shift, SLIDE) }] }));
+
+  return (
+    <View role="navigation" style={[styles.stage, { bottom: insets.bottom + space.md }]}>
+      <View role="tablist" aria-label={t('sections')} style={[styles.bar, { width }]}>
+        <View style={styles.rail}>
+          <Animated.View style={[styles.pill, { width: slot }, slide]} />
+        </View>
+        {TABS.map(({ name, icon }, index) => {
+          const color = index === state.index ? 'onSolid' : 'muted';
+          const total = name === 'downloads' ? downloadsInProgress : 0;
+          return (
+            <Tap
+              key={name}
+              role="tab"
+              aria-selected={index === state.index}
+              aria-label={total > 0 ? t('tabWithCount', { tab: common(name), total }) : common(name)}
+              testID={`tab-${name}`}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View>
+                <Icon name={icon} color={color} />
+                {total > 0 && (
+                  <View style={styles.count}>
+                    <Text variant="caption" color="onAccent" align="center" allowFontScaling={false}>
+                      {String(Math.min(total, 99))}
+                    </Text>
+                  </View>
+                )}
+              </View>
+              <Text variant="caption" color={color} align="center" numberOfLines={1} allowFontScaling={false}>
+                {common(name)}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: { position: 'absolute', start: 0, end: 0, alignItems: 'center', pointerEvents: 'box-none' },
+  bar: {
+    flexDirection: 'row',
+    height: size.tabBar,
+    padding: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: BORDER,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  rail: { position: 'absolute', inset: space.xs, flexDirection: 'row' },
+  pill: { borderRadius: radius.pill, backgroundColor: colors.solid },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.pill },
+  count: {
+    position: 'absolute',
+    top: -4,
+    start: 16,
+    width: 20,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+}));
