@@ -4,8 +4,8 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '@/lib/i18n';
 import { size, space, themedStyles } from '@/theme';
+import { BackArrow } from './BackArrow';
 import { IconButton } from './IconButton';
-import { goBack } from './navigation';
 import { Text } from './Text';
 
 /** True for screens under the floating tab bar. */
@@ -43,7 +43,7 @@ export function Screen({ title, subtitle, actions, maxWidth, children }: ScreenP
   return (
     <View role="main" style={[styles.screen, { paddingTop: top }]}>
       <View style={[styles.header, { paddingHorizontal }]}>
-        {!inTabs && <IconButton icon="arrow-left" mirrored tone="card" label={t('back')} onPress={goBack} />}
+        {!inTabs && <BackArrow />}
         <View style={styles.titles}>
           <Text
             variant={inTabs ? 'display' : 'title'}

@@ -1,1 +1,1 @@
-export { NotFoundView as default } from '@/features/shell';
+export { SimulationsView as default } from '@/features/simulations';

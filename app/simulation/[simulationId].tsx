@@ -1,0 +1,1 @@
+export { SimulationView as default } from '@/features/simulations';

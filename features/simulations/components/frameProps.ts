@@ -1,0 +1,6 @@
+export interface FrameProps {
+  url: string;
+  title: string;
+  onLoad(): void;
+  onFail(): void;
+}

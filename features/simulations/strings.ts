@@ -1,0 +1,37 @@
+import { defineStrings } from '@/lib/i18n';
+
+export const { useText } = defineStrings(
+  'simulations',
+  {
+    science: 'Science',
+    math: 'Math',
+    offline: 'Simulations need a connection',
+    offlineMessage: 'They appear here as soon as you are back online. Your books and notes work without one.',
+    opening: 'Opening the simulation…',
+    failed: 'The simulation did not load',
+    failedMessage: 'Check your connection, then try again.',
+    unknown: 'This simulation is not in the list',
+    showAll: 'Show all simulations',
+    reload: 'Reload',
+    forPage: 'For page {{page}}',
+    forBook: 'For this book',
+    noneLinked: 'No simulations are linked to this book.',
+    credit: 'By PhET Interactive Simulations, University of Colorado Boulder (phet.colorado.edu).',
+  },
+  {
+    science: 'العلوم',
+    math: 'الرياضيات',
+    offline: 'تحتاج المحاكاة إلى اتصال',
+    offlineMessage: 'ستظهر هنا فور عودة الاتصال. كتبك وملاحظاتك تعمل من دونه.',
+    opening: 'جارٍ فتح المحاكاة…',
+    failed: 'تعذّر تحميل المحاكاة',
+    failedMessage: 'تحقق من الاتصال ثم حاول مرة أخرى.',
+    unknown: 'هذه المحاكاة ليست في القائمة',
+    showAll: 'عرض قائمة المحاكاة',
+    reload: 'إعادة التحميل',
+    forPage: 'للصفحة {{page}}',
+    forBook: 'لهذا الكتاب',
+    noneLinked: 'لا توجد محاكاة مرتبطة بهذا الكتاب.',
+    credit: 'من إعداد مشروع PhET للمحاكاة التفاعلية في جامعة كولورادو بولدر (phet.colorado.edu).',
+  },
+);

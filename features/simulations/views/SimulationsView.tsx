@@ -1,0 +1,38 @@
+import { formatGrade, useCommonText } from '@/lib/i18n';
+import { useConnection } from '@/lib/services';
+import { useSetting } from '@/lib/settings';
+import { ScrollScreen, Text } from '@/shared';
+import { NeedsConnection } from '../components/NeedsConnection';
+import { SimulationGroup } from '../components/SimulationGroup';
+import { useSimulations } from '../hooks/useSimulations';
+import { SUBJECTS } from '../lib/simulations';
+import { useText } from '../strings';
+
+export function SimulationsView() {
+  const t = useText();
+  const common = useCommonText();
+  const gradeId = useSetting('gradeId');
+  const { online } = useConnection();
+  const ofGrade = useSimulations().filter((one) => one.gradeId === gradeId);
+
+  return (
+    <ScrollScreen title={common('simulations')} subtitle={gradeId ? formatGrade(gradeId) : undefined}>
+      {online ? (
+        <>
+          {SUBJECTS.map((subject) => (
+            <SimulationGroup
+              key={subject}
+              label={t(subject)}
+              simulations={ofGrade.filter((one) => one.subject === subject)}
+            />
+          ))}
+          <Text variant="caption" color="muted" align="center">
+            {t('credit')}
+          </Text>
+        </>
+      ) : (
+        <NeedsConnection />
+      )}
+    </ScrollScreen>
+  );
+}
