@@ -1,4 +1,5 @@
 export { ask, QuestionHost } from './ask';
+export { BackArrow } from './BackArrow';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
