@@ -1,5 +1,5 @@
 import { CatalogError, type CatalogClient } from '@/lib/services';
-import { isSecureUrl } from '@/lib/urls';
+import { isSecureUrl, resolveUrl } from '@/lib/urls';
 
 const TIMEOUT_MS = 15_000;
 const MAX_BYTES = 20_000_000;
@@ -19,8 +19,12 @@ async function readBody(response: Response): Promise<string> {
   return text + decoder.decode();
 }
 
-/** `trustedOrigin` admits plain HTTP from one origin, for a catalog on a developer's own network. */
-export function createCatalogClient(url: string, trustedOrigin?: string): CatalogClient {
+/**
+ * On the web the address may be relative to the page. `trustedOrigin` admits plain HTTP from one
+ * origin, for a catalog on a developer's own network.
+ */
+export function createCatalogClient(address: string, trustedOrigin?: string): CatalogClient {
+  const url = resolveUrl(address, globalThis.location?.origin)?.href ?? address;
   return {
     async fetch() {
       if (!isSecureUrl(url, trustedOrigin)) throw new CatalogError('insecure');
