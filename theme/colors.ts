@@ -24,6 +24,8 @@ export const DAY = {
   scrim: 'rgba(29, 27, 24, 0.48)',
   /** A book's page, which is white by night too. */
   page: '#FFFFFF',
+  /** Behind a video. */
+  cinema: '#000000',
 };
 
 export type Colors = typeof DAY;
@@ -51,4 +53,5 @@ export const NIGHT: Colors = {
   pressed: 'rgba(150, 144, 132, 0.26)',
   scrim: 'rgba(0, 0, 0, 0.62)',
   page: '#FFFFFF',
+  cinema: '#000000',
 };

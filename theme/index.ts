@@ -3,3 +3,4 @@ export { ThemeContext, themedStyles, THEMES, useColors, type Theme } from './con
 export { motion, radius, size, space } from './metrics';
 export { paperTheme } from './paper';
 export { SERIF, typeScales, type TypeRole } from './type';
+export { TAG_COLORS } from './tags';

@@ -6,7 +6,7 @@ import { KEY_PREFIX } from './keys';
 
 /**
  * Records of one kind, each stored under its own key. Memory changes only after the write has
- * succeeded, so what a screen shows as saved is saved. `get` and `all` are tracked by Legend State.
+ * succeeded, so what a screen shows as saved is saved. Its getters are tracked by Legend State.
  */
 export class Table<T> {
   private readonly prefix: string;
@@ -19,6 +19,7 @@ export class Table<T> {
   private readonly inTurn = createTurns();
   private list: readonly T[] | null = null;
   private loading: Promise<void> | null = null;
+  private loaded = false;
 
   constructor(
     private readonly store: KeyValueStore,
@@ -40,6 +41,11 @@ export class Table<T> {
   all(): readonly T[] {
     this.revision$.get();
     return (this.list ??= [...this.records.values()]);
+  }
+
+  isLoaded(): boolean {
+    this.revision$.get();
+    return this.loaded;
   }
 
   /** The ids in storage, loaded or not. */
@@ -96,6 +102,7 @@ export class Table<T> {
       if (parsed.success) readable.push([id, parsed.output]);
       else unreadable.push(id);
     }
+    this.loaded = true;
     this.publish(readable);
     // One that cannot be set aside now (a full disk) stays where it is, and refuses writes until it can.
     await Promise.allSettled(unreadable.map((id) => this.loadOne(id)));
