@@ -15,6 +15,9 @@ export interface FileEntry {
   modifiedAt: number;
 }
 
+/** Base64 is decoded by the system, which spares a phone's JavaScript thread. */
+export type Bytes = Uint8Array | { base64: string };
+
 export interface WorkOptions {
   signal?: AbortSignal;
   onProgress?: (bytesDone: number) => void;
@@ -43,7 +46,7 @@ export interface FileStore {
   /** Replaces a small file. A kill leaves the old content or the new, never part of either. */
   write(file: FileRef, content: string | Uint8Array): Promise<void>;
   /** Adds to the end of a file, creating it when absent. */
-  append(file: FileRef, bytes: Uint8Array): Promise<void>;
+  append(file: FileRef, bytes: Bytes): Promise<void>;
   /** Renames a file within one root, replacing what is at `to`. */
   rename(from: FileRef, to: FileRef): Promise<void>;
   /** Streams a file to any root. A failed or aborted copy can leave part of `to` behind. */

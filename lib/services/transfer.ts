@@ -1,5 +1,7 @@
 import type { FileRef } from './files';
 
+export const OPENING_BYTES = 1024;
+
 /** What is known of a reply before any of its body touches the partial file. */
 export interface ReplyHead {
   status: number;
@@ -7,7 +9,7 @@ export interface ReplyHead {
   url: string;
   /** Names in lower case. A browser hides those that the host does not expose. */
   headers: Record<string, string>;
-  /** The body's first kilobyte, or all of a shorter body. */
+  /** The body's first `OPENING_BYTES`, or all of a shorter body. */
   opening: Uint8Array;
 }
 
