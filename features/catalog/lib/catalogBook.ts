@@ -12,14 +12,22 @@ const text = (maxLength: number) =>
     v.excludes('\uFFFD'),
   );
 
+/** Text that is shown on one line, however its cell was typed. */
+const label = (maxLength: number) =>
+  v.pipe(
+    text(maxLength),
+    v.transform((typed) => typed.replace(/[\s\0-\x1F]+/g, ' ').trim()),
+    v.nonEmpty(),
+  );
+
 const digits = v.pipe(v.string(), v.trim(), v.digits(), v.transform(Number));
 
 export const CatalogBookSchema = v.object({
   id: text(200),
   gradeId: v.pipe(text(2), v.toLowerCase(), v.picklist(GRADE_IDS)),
-  subject: text(200),
-  title: text(1000),
-  edition: text(100),
+  subject: label(200),
+  title: label(1000),
+  edition: label(100),
   language: v.pipe(text(35), v.toLowerCase()),
   fileUrl: text(8000),
   format: v.pipe(text(3), v.toLowerCase(), v.picklist(['pdf', 'rar'])),
