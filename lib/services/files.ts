@@ -43,11 +43,11 @@ export interface FileStore {
   /** The folder's direct children; none when it does not exist. */
   list(folder: FileRef): Promise<FileEntry[]>;
   readText(file: FileRef): Promise<string>;
-  /** Replaces a small file. A kill leaves the old content or the new, never part of either. */
+  /** Replaces a small file. A kill never leaves part of the old content or of the new. */
   write(file: FileRef, content: string | Uint8Array): Promise<void>;
   /** Adds to the end of a file, creating it when absent. */
   append(file: FileRef, bytes: Bytes): Promise<void>;
-  /** Renames a file within one root, replacing what is at `to`. */
+  /** Renames a file within one root, replacing what is at `to`. On a phone a kill can leave only `from`. */
   rename(from: FileRef, to: FileRef): Promise<void>;
   /** Streams a file to any root. A failed or aborted copy can leave part of `to` behind. */
   copy(from: FileRef, to: FileRef, options?: WorkOptions): Promise<void>;

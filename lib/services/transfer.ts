@@ -4,7 +4,11 @@ export const OPENING_BYTES = 1024;
 
 /** What is known of a reply before any of its body touches the partial file. */
 export interface ReplyHead {
-  status: number;
+  /**
+   * Null for a body that was cut or aborted on a system that reports a head only at the end. Of its
+   * headers, at most Content-Length is known. The request rejects whatever the verdict.
+   */
+  status: number | null;
   /** The address that answered, after redirects, where the system reports it. */
   url: string;
   /** Names in lower case. A browser hides those that the host does not expose. */
@@ -55,7 +59,7 @@ export class TransferError extends Error {
 export interface Transfer {
   /**
    * True when bytes reach the partial file as they arrive, so a cut loses nothing. Otherwise a reply
-   * is judged only once it is complete, and callers should ask for bounded ranges.
+   * is judged only once it has ended, and callers should ask for bounded ranges.
    */
   readonly streams: boolean;
   /**
