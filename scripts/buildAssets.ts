@@ -1,21 +1,34 @@
 import { build } from 'esbuild';
-import { cp, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { basename, dirname } from 'node:path';
+import { buildEnginePage, BUNDLING, ENGINE_WASM } from './enginePage';
 
-const RUNTIME = 'public/runtime';
+const RUNTIME_FOLDERS = ['public/runtime', 'dev/public/runtime'];
+const ENGINE_PAGE = 'modules/engine/dist/engine.html';
+const WASM = [...Object.values(ENGINE_WASM), require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm')];
+
+/** Leaves an unchanged file alone, so that a running bundler has nothing to reload. */
+async function update(path: string, content: Uint8Array): Promise<void> {
+  const old = await readFile(path).catch(() => null);
+  if (old?.equals(content)) return;
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, content);
+}
+
+const publish = (path: string, content: Uint8Array) =>
+  Promise.all(RUNTIME_FOLDERS.map((folder) => update(`${folder}/${basename(path)}`, content)));
 
 /** Builds what the app loads at run time outside its own bundle. */
 async function buildAssets(): Promise<void> {
-  await rm(RUNTIME, { recursive: true, force: true });
   const sources = await readdir('platform', { recursive: true });
-  await build({
+  const { outputFiles } = await build({
+    ...BUNDLING,
     entryPoints: sources.filter((name) => name.endsWith('.worker.ts')).map((name) => `platform/${name}`),
-    entryNames: '[name]',
-    outdir: RUNTIME,
-    bundle: true,
-    minify: true,
+    outdir: '.',
   });
-  await cp(require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), `${RUNTIME}/canvaskit.wasm`);
-  await cp('public', 'dev/public', { recursive: true });
+  for (const { path, contents } of outputFiles) await publish(path, contents);
+  for (const path of WASM) await publish(path, await readFile(path));
+  await update(ENGINE_PAGE, Buffer.from(await buildEnginePage()));
 }
 
 void buildAssets();
