@@ -1,0 +1,53 @@
+import type { Services, WorkOptions } from '@/lib/services';
+import { foldersOf } from './folders';
+import { goodCopies, type Copy } from './localBook';
+import { fileOf, folderOf, isAmong, type Place } from './paths';
+import type { Corruption } from './problems';
+import { shelfOf } from './shelf';
+
+interface CheckOptions extends WorkOptions {
+  /** Hashes the file even when its size and date are as recorded. */
+  rehash?: boolean;
+}
+
+type Finding = Copy | Corruption | 'elsewhere';
+
+async function examine(
+  services: Services,
+  copy: Copy,
+  { rehash, ...options }: CheckOptions,
+): Promise<Finding> {
+  const folder = folderOf(copy);
+  const file = await services.files.stat(fileOf(copy, 'pdf'));
+  if (!file) {
+    // A card without the book's folder is most likely another card.
+    return copy.root === 'external' && !(await services.files.stat(folder)) ? 'elsewhere' : 'file_missing';
+  }
+  if (!rehash && file.size === copy.size && file.modifiedAt === copy.modifiedAt) return copy;
+  return (await foldersOf(services).prove(folder, copy, options)) ?? 'file_altered';
+}
+
+/**
+ * Checks a recorded copy against its file and records what it finds. The right hash proves that the
+ * PDF still opens, so no engine is needed. Rejects when the file cannot be read, which proves nothing.
+ */
+export function checkCopy(services: Services, place: Place, options: CheckOptions = {}): Promise<boolean> {
+  const shelf = shelfOf(services);
+  const folder = folderOf(place);
+  return foldersOf(services).inTurn(folder, async () => {
+    const copy = goodCopies(shelf.get(place.source.id)).find((held) => isAmong([folder], folderOf(held)));
+    if (!copy) return false;
+    const finding = await examine(services, copy, options);
+    const sound = typeof finding === 'object';
+    // A card pulled in the middle of a read can look like damage.
+    if (!sound && !(await shelf.probe(copy.root))) return false;
+
+    shelf.setLost(folder, !sound);
+    if (sound && finding.modifiedAt !== copy.modifiedAt) {
+      await shelf.apply(copy.source, { type: 'keep_copy', copy: finding });
+    } else if (!sound && finding !== 'elsewhere') {
+      await shelf.apply(copy.source, { type: 'damage', copy, problem: finding });
+    }
+    return sound;
+  });
+}

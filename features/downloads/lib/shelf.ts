@@ -1,0 +1,103 @@
+import { observablePrimitive } from '@legendapp/state';
+import type { CatalogBook } from '@/features/catalog';
+import { Table } from '@/lib/persistence';
+import { perApp, type FileRef, type StorageRoot } from '@/lib/services';
+import { createTurns } from '@/lib/turns';
+import { foldersOf } from './folders';
+import {
+  blankBook,
+  downloadFolders,
+  goodCopies,
+  LocalBookSchema,
+  type Copy,
+  type LocalBook,
+} from './localBook';
+import { folderOf, isAmong, keyOf } from './paths';
+import { DownloadError } from './problems';
+import { createTrackedMap } from './tracked';
+import { transition, type BookEvent } from './transition';
+
+/** The books' records, and which of their files are within reach. Its getters are tracked. */
+export const shelfOf = perApp((services) => {
+  const table = new Table(services.keyValue, 'book', LocalBookSchema);
+  const folders = foldersOf(services);
+  const cardIn$ = observablePrimitive(false);
+  /** Recorded copies that cannot be used for now, as when another card is in. */
+  const lost = createTrackedMap<true>();
+  const clearing = createTurns();
+  const listeners = new Set<() => void>();
+  let watchingCard: Promise<unknown> | null = null;
+
+  const announce = () => listeners.forEach((listener) => listener());
+  const isMounted = (root: StorageRoot) => root === 'internal' || cardIn$.get();
+
+  async function probe(root: StorageRoot): Promise<boolean> {
+    if (root === 'internal') return true;
+    const mounted = await services.volumes.locate(root).then(
+      () => true,
+      () => false,
+    );
+    cardIn$.set(mounted);
+    announce();
+    return mounted;
+  }
+
+  function watchCard(): Promise<unknown> {
+    services.volumes.subscribe(() => void probe('external'));
+    return probe('external');
+  }
+
+  /** Deletes what the record no longer holds in a folder. What cannot go now goes at the next scan. */
+  function clear(source: CatalogBook, folder: FileRef): Promise<void> {
+    const task = async () => {
+      const book = table.get(source.id) ?? blankBook(source);
+      if (isAmong(book.trash, folder)) {
+        await folders.remove(folder);
+        await apply(source, { type: 'purged', folder });
+      } else if (!isAmong(downloadFolders(book), folder)) await folders.tidy(folder);
+    };
+    return clearing(source.id, () => folders.inTurn(folder, task)).catch(() => undefined);
+  }
+
+  /** Stores an event's effect on the book, then deletes the files that the record let go of. */
+  async function apply(source: CatalogBook, event: BookEvent): Promise<LocalBook> {
+    let before = blankBook(source);
+    let after = before;
+    const change = (stored: LocalBook | undefined) => {
+      before = stored ?? before;
+      after = transition(before, event);
+      return after === before ? stored : after;
+    };
+    await table.update(source.id, change).catch((cause: unknown) => {
+      throw Object.assign(new DownloadError('not_saved'), { cause });
+    });
+    const trashed = after.trash.filter((folder) => !isAmong(before.trash, folder));
+    const abandoned = downloadFolders(before).filter((folder) => !isAmong(downloadFolders(after), folder));
+    // An install has cleared its own temporary files.
+    for (const folder of event.type === 'install' ? trashed : [...trashed, ...abandoned]) {
+      void clear(source, folder);
+    }
+    announce();
+    return after;
+  }
+
+  return {
+    apply,
+    clear,
+    isMounted,
+    /** Asks the system whether the volume is mounted. */
+    probe,
+    /** The card is looked for first, so that its books never flash as missing. */
+    load: (): Promise<void> => (watchingCard ??= watchCard()).then(() => table.load()),
+    isLoaded: (): boolean => table.isLoaded(),
+    get: (bookId: string): LocalBook | undefined => table.get(bookId),
+    all: (): readonly LocalBook[] => table.all(),
+    subscribe: (onChange: () => void): void => void listeners.add(onChange),
+    /** Resolves once the deletions under way for the book have ended. */
+    cleared: (bookId: string): Promise<void> => clearing(bookId, async () => undefined),
+    setLost: (folder: FileRef, isLost: boolean): void => lost.set(keyOf(folder), isLost || undefined),
+    /** The copies that can be opened now, internal first. */
+    readable: (book: LocalBook | undefined): Copy[] =>
+      goodCopies(book).filter((copy) => isMounted(copy.root) && !lost.get(keyOf(folderOf(copy)))),
+  };
+});
