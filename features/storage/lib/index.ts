@@ -1,0 +1,5 @@
+export type { WorkProgress } from './activity';
+export { cleanupOf, type CleanupReport, type CorruptBook } from './cleanup';
+export type { MoveProblem } from './movePlan';
+export { moverOf, type MoveJob, type MoveResult } from './mover';
+export { bytesOfBooks, storedBooks, type StoredBook } from './usage';
