@@ -1,0 +1,10 @@
+export { EditButtons } from './components/EditButtons';
+export { DryInk, WetInk } from './components/InkLayers';
+export { OrphanSheet } from './components/OrphanSheet';
+export { ColorPicker, ToolPicker, WidthPicker } from './components/Pickers';
+export { ToolButton } from './components/ToolButton';
+export { useInkedPages, useStrokes } from './hooks/useBookInk';
+export { useInk, type Ink } from './hooks/useInk';
+export type { Finger } from './lib/fingers';
+export type { Nib } from './lib/stroke';
+export { takeSnapshot } from './snapshot';

@@ -1,0 +1,1 @@
+export { View as CanvasHolder } from 'react-native';

@@ -1,0 +1,2 @@
+export { flatten } from './flatten';
+export { DryInk, WetInk } from './layers';
