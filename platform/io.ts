@@ -1,9 +1,19 @@
 import type { Services, Volumes } from '@/lib/services';
+import { createFileStore } from './fileStore';
+import { createBackground } from './phone/background';
+import { keepBooksOutOfBackup } from './phone/backup';
+import { disk } from './phone/disk';
+import { createNetwork } from './phone/network';
+import { createTransfer } from './phone/transfer';
 
-type Io = Pick<Services, 'files' | 'transfer' | 'network' | 'background'>;
+export { createVolumes } from './phone/volumes';
 
-const connection = { online: true, metered: false };
-
-export const createVolumes = () => ({}) as Volumes;
-export const createIo = (_volumes: Volumes) =>
-  ({ network: { current: () => connection, subscribe: () => () => {} } }) as Partial<Io> as Io;
+export function createIo(volumes: Volumes) {
+  keepBooksOutOfBackup(volumes).catch((error) => console.warn('Books may be backed up.', error));
+  return {
+    files: createFileStore(volumes, disk),
+    transfer: createTransfer(volumes),
+    network: createNetwork(),
+    background: createBackground(),
+  } satisfies Partial<Services>;
+}

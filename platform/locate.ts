@@ -1,4 +1,4 @@
-import { StorageError, type FileRef, type StorageFault, type Volumes } from '@/lib/services';
+import { StorageError, TransferError, type FileRef, type StorageFault, type Volumes } from '@/lib/services';
 
 /** Where a file is now: an absolute path on a phone, a path in private storage on the web. */
 export async function pathOf(volumes: Volumes, { root, path }: FileRef): Promise<string> {
@@ -14,6 +14,7 @@ export async function pathOf(volumes: Volumes, { root, path }: FileRef): Promise
 export function failureOn(volumes: Volumes, file: FileRef, faultOf: (error: Error) => StorageFault) {
   return async (error: Error): Promise<never> => {
     await volumes.locate(file.root);
-    throw error instanceof StorageError ? error : new StorageError(faultOf(error), error.message);
+    if (error instanceof StorageError || error instanceof TransferError) throw error;
+    throw new StorageError(faultOf(error), error.message);
   };
 }

@@ -11,6 +11,6 @@ export interface Background {
   keepAlive(notice: ProgressNotice | null): void;
   /** True while the system may suspend the app, so that only `background` transfers go on. */
   isSuspending(): boolean;
-  /** Calls back when `isSuspending` changes. */
+  /** Calls back when `isSuspending` may have changed. */
   subscribe(onChange: () => void): () => void;
 }
