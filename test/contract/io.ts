@@ -1,3 +1,5 @@
-export { background, network, volumes } from './device';
-export { files } from './files';
-export { transfer } from './transfer';
+import { background, network, volumes } from './device';
+import { files } from './files';
+import { transfer } from './transfer';
+
+export const suites = { files, transfer, volumes, network, background };

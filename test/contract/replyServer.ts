@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { gzipSync } from 'node:zlib';
+import { listen } from '../host/listen';
 import { sample } from './support';
 
 /** How to answer. It travels in the address, so that a case needs no other channel to the server. */
@@ -18,10 +17,10 @@ export interface Script {
 }
 
 /** Serves `sample` bytes from another origin, and answers no preflight. */
-export async function startReplyServer() {
+export function startReplyServer() {
   const held = [];
 
-  const server = createServer((request, response) => {
+  return listen((request, response) => {
     const url = new URL(request.url, 'http://localhost');
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Access-Control-Expose-Headers', '*');
@@ -56,10 +55,4 @@ export async function startReplyServer() {
     if (script.stopAfter === undefined) response.end();
     else held.push(response);
   });
-
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return {
-    origin: `http://127.0.0.1:${server.address().port}`,
-    close: () => server.close().closeAllConnections(),
-  };
 }

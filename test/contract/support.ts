@@ -4,6 +4,8 @@ import type { FileRef, Services } from '@/lib/services';
 export interface Rig extends Pick<Services, 'volumes' | 'files' | 'transfer' | 'network' | 'background'> {
   /** The address of a running `replyServer`. */
   server: string;
+  /** Whether the system hands over the bytes of a body that was cut. */
+  keepsCutBodies: boolean;
   load(uri: string): Promise<Uint8Array>;
   sha256(bytes: Uint8Array): Promise<string>;
   setCardMounted(mounted: boolean): void;

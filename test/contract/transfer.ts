@@ -142,7 +142,7 @@ export const transfer: Suite = {
     await rig.load(`${rig.server}/cut`);
 
     expect(await failure).to.equal('TransferError network');
-    await expectPartial(rig, rig.transfer.streams ? 500 + HELD : 500);
+    await expectPartial(rig, rig.keepsCutBodies ? 500 + HELD : 500);
   },
 
   'settles when aborted on a silent connection, and can go on at once': async (rig) => {
@@ -154,7 +154,7 @@ export const transfer: Suite = {
 
     expect(await failure).to.equal('TransferError aborted');
     const { size } = await rig.files.stat(PARTIAL);
-    expect(size).to.equal(rig.transfer.streams ? 500 + HELD : 500);
+    expect(size).to.equal(rig.keepsCutBodies ? 500 + HELD : 500);
     await request(rig, { size: 400_000 }, { headers: range(size) });
     await expectPartial(rig, 400_000);
   },

@@ -1,47 +1,6 @@
-import { createIo, createVolumes } from '@/platform/io.web';
-import * as suites from '../io';
-import { external, internal, type Rig } from '../support';
+import { suites } from '../io';
 import * as transferSteps from '../transfer';
+import { offerCases, rig } from './rig';
 
-const browserVolumes = createVolumes();
-const slot = new EventTarget();
-let mounted = true;
-
-/** The browser's own volume, and a second folder that plays a card. */
-const volumes = {
-  async list() {
-    const [own] = await browserVolumes.list();
-    return mounted ? [own, { ...own, root: 'external', location: 'card' }] : [own];
-  },
-  locate: async (root) => (root === 'external' && mounted ? 'card' : browserVolumes.locate(root)),
-  subscribe(onChange) {
-    slot.addEventListener('change', onChange);
-    return () => slot.removeEventListener('change', onChange);
-  },
-};
-
-const rig: Rig = {
-  ...createIo(volumes),
-  volumes,
-  server: new URLSearchParams(location.search).get('server'),
-  load: async (uri) => (await fetch(uri)).bytes(),
-  sha256: async (bytes) =>
-    Array.from(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)), (byte) =>
-      byte.toString(16).padStart(2, '0'),
-    ).join(''),
-  setCardMounted(value) {
-    mounted = value;
-    slot.dispatchEvent(new Event('change'));
-  },
-  setOnline: window.setOnline,
-  fillDisk: async () => window.setQuota((await navigator.storage.estimate()).usage + 2_000_000),
-};
-
-async function runCase(suite, title) {
-  mounted = true;
-  await window.setQuota();
-  await Promise.all([internal(''), external('')].map(rig.files.remove));
-  await suites[suite][title](rig);
-}
-
-Object.assign(window, { rig, runCase, transferSteps });
+offerCases(suites, rig);
+Object.assign(window, { rig, transferSteps });
