@@ -18,6 +18,8 @@ export interface EngineHost {
   spawn(onMessage: (message: FromWorker) => void): EngineWorker;
   /** True while the system may be holding workers still, so that their silence means nothing. */
   isAsleep?(): boolean;
+  /** What holds the workers may itself be what hung. */
+  onHang?(): void;
   /** A worker that has had no call for this long is stopped, to give its memory back. */
   idleMs?: number;
 }
@@ -95,8 +97,12 @@ export class Lane {
 
   private watch(silentTicks = 0): void {
     clearTimeout(this.timer);
-    if (silentTicks === HUNG_TICKS) void this.discardWorker(new EngineError('engine', 'The engine hung'));
-    else this.timer = setTimeout(() => this.watch(this.host.isAsleep?.() ? 0 : silentTicks + 1), TICK_MS);
+    if (silentTicks < HUNG_TICKS) {
+      this.timer = setTimeout(() => this.watch(this.host.isAsleep?.() ? 0 : silentTicks + 1), TICK_MS);
+      return;
+    }
+    void this.discardWorker(new EngineError('engine', 'The engine hung'));
+    this.host.onHang?.();
   }
 
   private receive(message: FromWorker, worker: EngineWorker): void {

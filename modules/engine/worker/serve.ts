@@ -3,7 +3,7 @@ import { layoutOf } from '../pdf/layout';
 import { loadPdfium, type Pdfium } from '../pdf/pdfium';
 import { cover, render, type Picture } from '../pdf/render';
 import { createShelf } from '../pdf/shelf';
-import { pageText, texts } from '../pdf/text';
+import { pageText, texts } from '../text/pageText';
 import { loadUnrar, type Unrar } from '../rar/archive';
 import { extract, measure } from '../rar/extract';
 import type { FailureReason, ToWorker } from '../protocol';
