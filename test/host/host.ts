@@ -108,6 +108,7 @@ export async function startHost(binding?: Binding) {
     /** Adds a book, or replaces the one with its id. */
     publish: (book: NewBook) => resolved(shelf.publish(book)),
     newEdition: (bookId: string, changes?: Partial<NewBook>) => resolved(shelf.revise(bookId, changes)),
+    checkpoint: shelf.checkpoint,
     withdraw: shelf.withdraw,
     books: () => shelf.records().map(resolved),
     /** Oldest first, without CORS preflights. */

@@ -18,7 +18,7 @@ const pathOf = (address: string) => new URL(address, 'http://localhost').pathnam
 
 /** The published books: their catalog records and their files. */
 export function createShelf() {
-  const books = new Map<string, ShelvedBook>();
+  let books = new Map<string, ShelvedBook>();
 
   function get(bookId: string): ShelvedBook {
     const book = books.get(bookId);
@@ -58,6 +58,11 @@ export function createShelf() {
       // Readers of PDF and of RAR both ignore a short tail.
       const file = joined([content, Buffer.from(`%${edition}\n%%EOF\n`)]);
       return publish({ ...kept, edition, file, ...changes });
+    },
+    /** Returns what puts the books back as they are now. */
+    checkpoint(): () => void {
+      const saved = [...books];
+      return () => void (books = new Map(saved));
     },
     withdraw: (bookId: string): void => void books.delete(bookId),
     records: () => [...books.values()].map(({ record }) => record),

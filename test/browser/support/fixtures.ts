@@ -1,6 +1,8 @@
 import { test as base, expect } from '@playwright/test';
+import { addPanelRoutes } from '@/dev/panelRoutes';
 import { startHost, type Host } from '@/test/host';
 import { driveApp, type App } from './app';
+import { drivePanel, type Panel } from './devPanel';
 import { startSite, type Site } from './site';
 import { webBuild, type Entry } from './webBuild';
 
@@ -10,6 +12,7 @@ interface Fixtures {
   host: Host;
   site: Site;
   app: App;
+  panel: Panel;
   /** Uncaught errors so far. Any that are left when a test ends fail it. */
   pageErrors: Error[];
 }
@@ -28,6 +31,7 @@ export const test = base.extend<Fixtures>({
 
   site: [
     async ({ entry, host }, provide) => {
+      if (entry === 'dev') addPanelRoutes(host);
       const site = await startSite(await webBuild(entry), host);
       await provide(site);
       await site.close();
@@ -40,6 +44,8 @@ export const test = base.extend<Fixtures>({
     // The page outlives its servers by a moment, and what it makes of that is no fault of the app.
     page.context().removeAllListeners('weberror');
   },
+
+  panel: ({ page }, provide) => provide(drivePanel(page)),
 
   pageErrors: [
     async ({ context }, provide) => {

@@ -1,0 +1,4 @@
+import { start } from '@/start';
+import { createDevServices } from './services';
+
+start(createDevServices());
