@@ -1,1 +1,1 @@
-export { NotFoundView as default } from '@/features/shell';
+export { DownloadsView as default } from '@/features/downloads';

@@ -1,0 +1,79 @@
+import { useSelector } from '@legendapp/state/react';
+import { StyleSheet, View } from 'react-native';
+import { formatBytes } from '@/lib/i18n';
+import { useServices } from '@/lib/services';
+import { Button, goToTab, IconButton, showFailure, type IconName, type Tone } from '@/shared';
+import { space } from '@/theme';
+import { pausedIds } from '../hooks/listing';
+import { useDownloadBooks } from '../hooks/useDownloadBooks';
+import { useFirstTap } from '../hooks/useFirstTap';
+import { downloadsOf } from '../lib';
+import { useListText } from '../strings/list';
+
+interface Offer {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  run(): Promise<void>;
+}
+
+/** What can be done to the books together, the most useful first. */
+function useOffers(bookIds: readonly string[]): Offer[] {
+  const t = useListText();
+  const services = useServices();
+  const downloads = downloadsOf(services);
+  const download = useDownloadBooks();
+  const anyActive = useSelector(() => downloads.summary().active > 0);
+  const anyPaused = useSelector(() => downloads.summary().paused > 0);
+  const size = useSelector(() => {
+    const batch = downloads.planBatch(bookIds);
+    const paused = new Set(pausedIds(services));
+    return batch.bookIds.some((id) => !paused.has(id)) && formatBytes(batch.bytes);
+  });
+
+  const offers: Offer[] = [];
+  if (size) {
+    const run = () => download(downloads.planBatch(bookIds).bookIds);
+    offers.push({ label: t('downloadAll', { size }), icon: 'download', tone: 'solid', run });
+  }
+  if (anyActive) offers.push({ label: t('pauseAll'), icon: 'pause', tone: 'soft', run: downloads.pauseAll });
+  if (anyPaused) {
+    const run = () => download(pausedIds(services));
+    offers.push({ label: t('resumeAll'), icon: 'play', tone: 'solid', run });
+  }
+  return offers;
+}
+
+/** One line whatever it offers, so that the rows under it stay where they are. */
+export function BatchButtons({ bookIds }: { bookIds: readonly string[] }) {
+  const t = useListText();
+  const [first, ...others] = useOffers(bookIds);
+  const take = ({ run }: Offer) => void run().catch(showFailure);
+  const onPress = useFirstTap(() => (first ? take(first) : goToTab('library')));
+  return (
+    <View style={styles.line}>
+      <Button
+        compact
+        label={first?.label ?? t('toLibrary')}
+        icon={others.length === 0 ? first?.icon : undefined}
+        tone={first?.tone ?? 'soft'}
+        onPress={onPress}
+        style={styles.first}
+      />
+      {others.map((offer) => (
+        <IconButton
+          key={offer.icon}
+          icon={offer.icon}
+          label={offer.label}
+          tone="soft"
+          onPress={() => take(offer)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  first: { flex: 1, paddingHorizontal: space.sm, paddingVertical: 0 },
+});

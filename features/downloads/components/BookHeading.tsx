@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { CatalogBook } from '@/features/catalog';
+import { formatBytes, formatGrade, joinFacts } from '@/lib/i18n';
+import { Text } from '@/shared';
+import { space, themedStyles } from '@/theme';
+import type { BookView } from '../lib';
+
+/** Subject, edition and size, after the grade when that is not the student's own. */
+export const bookFacts = (book: CatalogBook, ownGradeId?: string | null): string =>
+  joinFacts(
+    book.gradeId !== ownGradeId && formatGrade(book.gradeId),
+    book.subject,
+    book.edition,
+    formatBytes(book.sizeBytes),
+  );
+
+interface BookHeadingProps {
+  view: BookView;
+  facts: string;
+  children?: ReactNode;
+}
+
+/** A book's name beside a small drawn cover, which is inked in once the book can be read. */
+export function BookHeading({ view: { book, readable }, facts, children }: BookHeadingProps) {
+  const styles = useStyles();
+  // Nearly every Arabic subject begins with the article.
+  const [initial = ''] = book.subject.replace(/^ال(?=.)/, '').toUpperCase();
+  return (
+    <View style={styles.heading}>
+      <View aria-hidden style={[styles.cover, readable && styles.inked]}>
+        <Text variant="title" color={readable ? 'onAccent' : 'accent'} allowFontScaling={false}>
+          {initial}
+        </Text>
+      </View>
+      <View style={styles.words}>
+        <Text variant="book" numberOfLines={2}>
+          {book.title}
+        </Text>
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {facts}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  cover: {
+    width: 38,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: space.xs,
+    borderStartWidth: space.xs,
+    borderColor: colors.pressed,
+    backgroundColor: colors.accentWash,
+  },
+  inked: { backgroundColor: colors.accent },
+  words: { flex: 1, marginStart: space.xs },
+}));
