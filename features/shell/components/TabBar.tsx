@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useDownloadCount } from '@/features/downloads';
 import { useCommonText, useIsRtl } from '@/lib/i18n';
 import { Icon, Tap, Text } from '@/shared';
 import { motion, radius, size, space, themedStyles } from '@/theme';
@@ -17,14 +18,11 @@ const MAX_WIDTH = 440;
 const BORDER = 1;
 const SLIDE = { duration: motion.slide, easing: Easing.out(Easing.cubic) };
 
-interface TabBarProps extends BottomTabBarProps {
-  downloadsInProgress: number;
-}
-
-export function TabBar({ state, navigation, insets, downloadsInProgress }: TabBarProps) {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useText();
   const common = useCommonText();
   const styles = useStyles();
+  const downloadsInProgress = useDownloadCount();
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * space.md);
   const slot = (width - 2 * (space.xs + BORDER)) / TABS.length;
   const shift = state.index * slot * (useIsRtl() ? -1 : 1);

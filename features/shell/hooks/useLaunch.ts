@@ -3,6 +3,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { catalogOf } from '@/features/catalog';
+import { booksOf } from '@/features/downloads';
 import { checkFormat, NewerFormatError } from '@/lib/persistence';
 import { useServices, type Services } from '@/lib/services';
 import { settingsOf } from '@/lib/settings';
@@ -13,7 +14,7 @@ type LaunchState = 'loading' | 'ready' | 'newer_format' | 'unreadable';
 /** Only what the first screen shows. Notes, ink, the startup scan and the engines come later. */
 async function loadFirstScreen(services: Services): Promise<void> {
   await checkFormat(services.keyValue);
-  await Promise.all([settingsOf(services).load(), catalogOf(services).load()]);
+  await Promise.all([settingsOf(services).load(), catalogOf(services).load(), booksOf(services).load()]);
 }
 
 export function useLaunch(): { state: LaunchState; retry(): void } {

@@ -8,10 +8,7 @@ export function TabsLayout() {
   if (useSetting('gradeId') === null) return <Redirect href="/grade" />;
   return (
     <InTabsContext value>
-      <Tabs
-        screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} downloadsInProgress={0} />}
-      >
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
         ))}
