@@ -1,1 +1,1 @@
-export { NotFoundView as default } from '@/features/shell';
+export { NotesView as default } from '@/features/notes';

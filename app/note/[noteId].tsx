@@ -1,0 +1,1 @@
+export { NoteView as default } from '@/features/notes';
