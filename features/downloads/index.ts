@@ -6,3 +6,4 @@ export { useDownloadCount, useDownloadQueue } from './hooks/useDownloadQueue';
 export * from './lib';
 export { DownloadsView } from './views/DownloadsView';
 export { causeOf } from './wording/problem';
+export { percentOf } from './wording/progress';

@@ -1,0 +1,1 @@
+export { CleanupView as default } from '@/features/storage';

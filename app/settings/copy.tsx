@@ -1,0 +1,1 @@
+export { CopyFilesView as default } from '@/features/storage';

@@ -1,0 +1,1 @@
+export { MoveView as default } from '@/features/storage';
