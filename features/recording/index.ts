@@ -1,0 +1,3 @@
+export { RecordingLayer } from './components/RecordingLayer';
+export { UnsavedRecordingHost } from './components/UnsavedRecordingHost';
+export { useLessonRecording } from './hooks/useLessonRecording';
