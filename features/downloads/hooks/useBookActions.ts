@@ -53,7 +53,8 @@ export function useBookActions(view: BookView): (action: Action) => void {
       case 'pause':
         return downloads.pause(bookId);
       case 'next':
-        return downloads.downloadNext(bookId);
+        await downloads.downloadNext(bookId);
+        return toast(bookText('isNext'));
       case 'cancel':
         if (await mayCancel(view)) await downloads.cancel(bookId);
         return;

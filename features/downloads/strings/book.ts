@@ -46,6 +46,7 @@ export const { text: bookText, useText: useBookText } = defineStrings(
     withdrawn: 'No longer in the catalog',
     wifiOnly: '“Wi-Fi only” is on',
 
+    isNext: 'This book is next in the queue.',
     cancelTitle: 'Cancel this download?',
     cancelMessage: 'The {{size}} of “{{title}}” downloaded so far will be thrown away.',
     discard: 'Discard download',
@@ -114,6 +115,7 @@ export const { text: bookText, useText: useBookText } = defineStrings(
     withdrawn: 'لم يعد في قائمة الكتب',
     wifiOnly: 'خيار «عبر Wi-Fi فقط» مفعّل',
 
+    isNext: 'هذا الكتاب هو التالي في الدور.',
     cancelTitle: 'إلغاء هذا التنزيل؟',
     cancelMessage: 'سيُحذف ما نُزّل حتى الآن من «{{title}}» ({{size}}).',
     discard: 'حذف ما نُزّل',
