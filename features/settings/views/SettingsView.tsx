@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import { StorageGroup } from '@/features/storage';
 import { formatGrade, useCommonText } from '@/lib/i18n';
 import { useSetting } from '@/lib/settings';
 import { Group, GroupRow, ScrollScreen, Segments, SwitchRow, Text } from '@/shared';
@@ -35,6 +36,8 @@ export function SettingsView() {
           onChange={(on) => change({ wifiOnly: on })}
         />
       </Group>
+
+      <StorageGroup />
 
       <Group label={t('display')}>
         <GroupRow icon="globe" label={t('language')}>

@@ -3,6 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { UnsavedRecordingHost } from '@/features/recording';
 import { useCommonText } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { Button, QuestionHost, ToastHost, useCoveredBySheet } from '@/shared';
@@ -54,6 +55,7 @@ function Screens() {
           ))}
         </View>
         <BackgroundWork />
+        <UnsavedRecordingHost />
         <QuestionHost />
       </Portal.Host>
       <ToastHost />
