@@ -1,5 +1,5 @@
 import { build } from 'esbuild';
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
 import { buildEnginePage, BUNDLING, ENGINE_WASM } from './enginePage';
 
@@ -7,12 +7,14 @@ const RUNTIME_FOLDERS = ['public/runtime', 'dev/public/runtime'];
 const ENGINE_PAGE = 'modules/engine/dist/engine.html';
 const WASM = [...Object.values(ENGINE_WASM), require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm')];
 
-/** Leaves an unchanged file alone, so that a running bundler has nothing to reload. */
+/** A running bundler or test sees no change to an unchanged file, and never half of a new one. */
 async function update(path: string, content: Uint8Array): Promise<void> {
   const old = await readFile(path).catch(() => null);
   if (old?.equals(content)) return;
   await mkdir(dirname(path), { recursive: true });
-  await writeFile(path, content);
+  const draft = `${path}.${process.pid}`;
+  await writeFile(draft, content);
+  await rename(draft, path);
 }
 
 const publish = (path: string, content: Uint8Array) =>

@@ -1,5 +1,6 @@
 import {
   EngineError,
+  isMishap,
   type ArgsOf,
   type CallName,
   type Chunk,
@@ -106,7 +107,7 @@ export class Lane {
   }
 
   private receive(message: FromWorker, worker: EngineWorker): void {
-    if (message.type === 'failure' && message.reason === 'engine') {
+    if (message.type === 'failure' && isMishap(message.reason)) {
       return void this.discardWorker(new EngineError(message.reason, message.message));
     }
     const job = this.running;

@@ -25,7 +25,11 @@ export type FromWorker =
   | { type: 'result'; value: unknown }
   | { type: 'failure'; reason: FailureReason; message: string };
 
-export type FailureReason = Flaw | 'disk_full' | 'engine';
+/** Failures that say nothing about the file. The worker that met one is not used again. */
+type Mishap = 'disk_full' | 'engine';
+export type FailureReason = Flaw | Mishap;
+
+export const isMishap = (reason: FailureReason) => reason === 'disk_full' || reason === 'engine';
 
 export class EngineError extends Error {
   override readonly name = 'EngineError';
@@ -38,4 +42,8 @@ export class EngineError extends Error {
 }
 
 /** What a host reports in place of a worker that has died. */
-export const death = (message: string): FromWorker => ({ type: 'failure', reason: 'engine', message });
+export const death = (message: string, reason: Mishap = 'engine'): FromWorker => ({
+  type: 'failure',
+  reason,
+  message,
+});
