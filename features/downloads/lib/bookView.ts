@@ -2,7 +2,8 @@ import type { CatalogBook } from '@/features/catalog';
 import type { Progress } from './job';
 import { blankBook, goodCopies, isPending, type DownloadState, type LocalBook } from './localBook';
 import { hasUpdate } from './offers';
-import type { Problem } from './problems';
+import type { Loss, Problem } from './problems';
+import { retriesItself } from './retryPolicy';
 import type { Setback } from './setbacks';
 
 export type QueueState = 'queued' | 'waiting_connection' | 'waiting_wifi' | 'waiting_move';
@@ -43,6 +44,8 @@ export interface Circumstances {
   progress: Progress | undefined;
   setback: Setback | undefined;
   readable: boolean;
+  /** Why an installed book is not readable. */
+  loss: Loss;
   /** The volume of the record's `storageRoot` is there. */
   mounted: boolean;
   /** What every queued book waits for. Asked only of such a book, so that no other row tracks it. */
@@ -73,18 +76,15 @@ export const secondsLeft = (bytesLeft: number, bytesPerSecond: number): number |
 function standing(record: LocalBook, now: Circumstances): [DisplayState, Problem | null] {
   const { state, error } = record;
   if (state === 'not_downloaded' || (state === 'ready' && now.readable)) return [state, null];
-  if (state === 'ready') {
-    // Internal storage is never away: its copy is damaged, and the record could not be told.
-    return record.copies.some(({ root }) => root === 'external')
-      ? ['missing', 'card_missing']
-      : ['corrupt', 'file_altered'];
-  }
+  if (state === 'ready') return [now.loss === 'card_missing' ? 'missing' : 'corrupt', now.loss];
   if (state === 'corrupt') return now.mounted ? [state, error] : ['missing', 'card_missing'];
   if (state === 'paused' && !error) return [state, null];
   if (now.setback?.unsaved) return ['failed', now.setback.problem];
   if (!now.mounted) return ['waiting_card', 'card_missing'];
-  if (state === 'paused' && now.queueState() === 'waiting_wifi') return ['waiting_wifi', null];
-  if (state === 'failed' || (state === 'paused' && error !== 'card_missing')) return [state, error];
+  const stopped = state === 'paused' || state === 'failed';
+  // Once its time has come, a stopped book only waits for a slot.
+  if (stopped && !(now.setback ? now.setback.awaits === 'nothing' : retriesItself(error)))
+    return [state, error];
   return [now.progress?.phase ?? now.queueState(), null];
 }
 

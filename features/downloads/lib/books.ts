@@ -1,22 +1,10 @@
-import { catalogOf, type CatalogBook } from '@/features/catalog';
+import { catalogOf } from '@/features/catalog';
 import { perApp, StorageError, type FileRef } from '@/lib/services';
 import { foldersOf } from './folders';
 import type { Copy, LocalBook } from './localBook';
 import { fileOf, folderOf, inside, keyOf } from './paths';
+import { createDescriber, type ReadyBook } from './readyBook';
 import { shelfOf } from './shelf';
-import { createSteady } from './steady';
-
-type Details = 'title' | 'subject' | 'gradeId' | 'edition' | 'language' | 'ttsEnabled' | 'simulationIds';
-
-export interface ReadyBook extends Pick<CatalogBook, Details> {
-  bookId: string;
-  /** The catalog's hash, which tells editions apart. */
-  sha256: string;
-  pageCount: number;
-  lastPage: number;
-  lastReadAt: string | null;
-  pdf: FileRef;
-}
 
 type Make = (book: ReadyBook) => Promise<string | Uint8Array>;
 
@@ -26,8 +14,7 @@ const derivedFile = (copy: Copy, name: string) => inside(fileOf(copy, 'derived')
 export const booksOf = perApp((services) => {
   const shelf = shelfOf(services);
   const catalog = catalogOf(services);
-  const steadyBook = createSteady<ReadyBook>();
-  const steadyFile = createSteady<FileRef>();
+  const describe = createDescriber();
   const deriving = new Map<string, Promise<FileRef>>();
   let listed: readonly ReadyBook[] = [];
 
@@ -35,30 +22,7 @@ export const booksOf = perApp((services) => {
 
   function open(book: LocalBook | undefined): ReadyBook | undefined {
     const [copy] = shelf.readable(book);
-    if (!book || !copy) return undefined;
-    const { bookId, lastReadAt } = book;
-    const { edition, sha256 } = copy.source;
-    // The catalog may have mended the details of this very file.
-    const current = catalog.find(bookId);
-    const details = current?.sha256 === sha256 ? current : copy.source;
-    const { title, subject, gradeId, language, ttsEnabled, simulationIds } = details;
-    return steadyBook(bookId, {
-      ...{
-        bookId,
-        title,
-        subject,
-        gradeId,
-        edition,
-        language,
-        ttsEnabled,
-        simulationIds,
-        sha256,
-        lastReadAt,
-      },
-      pageCount: copy.pageCount,
-      lastPage: Math.min(book.lastPage, copy.pageCount),
-      pdf: steadyFile(bookId, fileOf(copy, 'pdf')),
-    });
+    return book && copy && describe(book, copy, catalog.find(book.bookId));
   }
 
   async function findDerived(bookId: string, name: string): Promise<FileRef | null> {
@@ -80,7 +44,9 @@ export const booksOf = perApp((services) => {
       if (!(await services.files.stat(file))) {
         const content = await make(book);
         await foldersOf(services).inTurn(folderOf(copy), async () => {
-          if (stayed()) await services.files.write(file, content);
+          if (!stayed()) return;
+          await services.files.write(fileOf(copy, 'draft'), content);
+          await services.files.rename(fileOf(copy, 'draft'), file);
         });
       }
     } catch (error) {

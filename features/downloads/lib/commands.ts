@@ -53,7 +53,7 @@ export function createCommands(services: Services) {
     const source = catalogOf(services).find(bookId) ?? book?.source;
     if (!source) return;
     const root = rootFor(book);
-    const lost = book?.copies.find((copy) => copy.root === root && !shelf.readable(book).includes(copy));
+    const lost = book?.copies.find((copy) => copy.root === root && shelf.lossOf(copy));
     if (lost) await shelf.apply(source, { type: 'damage', copy: lost, problem: 'file_missing' });
     await shelf.apply(source, { type: 'request', source, root, order });
     if (tryAtOnce) queue.hurry(bookId);
@@ -90,7 +90,7 @@ export function createCommands(services: Services) {
       const kept = heldFolders(transition(latest, { type }));
       for (const folder of heldFolders(latest)) {
         if (isAmong(kept, folder) || !shelf.isMounted(folder.root)) continue;
-        shelf.setLost(folder, true);
+        shelf.setLoss(folder, 'file_missing');
         await folders.inTurn(folder, () => folders.remove(folder));
       }
       await stop(book, type);

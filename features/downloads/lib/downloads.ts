@@ -41,12 +41,14 @@ export const downloadsOf = perApp((services) => {
     /** Progress notifies only the book that made it. */
     view(bookId: string): BookView | undefined {
       const record = shelf.get(bookId);
+      const last = record?.copies.at(-1);
       const view = describeBook({
         record,
         listed: catalog.find(bookId),
         progress: queue.progress.get(bookId),
         setback: queue.setbacks.get(bookId),
         readable: shelf.readable(record).length > 0,
+        loss: (last && shelf.isMounted(last.root) && shelf.lossOf(last)) || 'card_missing',
         mounted: shelf.isMounted(record?.storageRoot ?? 'internal'),
         queueState: queue.state,
       });

@@ -8,6 +8,8 @@ import { chooseRange, type ByteRange } from './ranges';
 import type { Streak } from './retryPolicy';
 
 const STALL_MS = 30_000;
+/** The range in flight may finish, but not use up the half minute that the system grants. */
+const HAND_OVER_MS = 10_000;
 /** After this many botched ranges, the whole file is asked for instead. */
 const RANGE_TRIES = 2;
 
@@ -36,6 +38,7 @@ async function request(services: Services, job: Job, place: Place, asked: ByteRa
   let bodyStart = asked.start;
   let counted = 0;
   let silence: ReturnType<typeof setTimeout> | undefined;
+  let handOver: typeof silence;
 
   function expectBytes(): void {
     clearTimeout(silence);
@@ -47,9 +50,12 @@ async function request(services: Services, job: Job, place: Place, asked: ByteRa
   }
 
   const unsubscribe = services.background.subscribe(() => {
+    clearTimeout(handOver);
     if (job.inBackground || !services.background.isSuspending()) return;
-    reply.ending = 'handed_over';
-    abort();
+    handOver = setTimeout(() => {
+      reply.ending = 'handed_over';
+      abort();
+    }, HAND_OVER_MS);
   });
   job.signal.addEventListener('abort', abort);
   expectBytes();
@@ -86,6 +92,7 @@ async function request(services: Services, job: Job, place: Place, asked: ByteRa
     else if (fault !== 'aborted' || reply.ending !== 'handed_over') failure ??= error;
   } finally {
     clearTimeout(silence);
+    clearTimeout(handOver);
     unsubscribe();
     job.signal.removeEventListener('abort', abort);
   }

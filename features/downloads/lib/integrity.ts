@@ -2,7 +2,7 @@ import type { Services, WorkOptions } from '@/lib/services';
 import { foldersOf } from './folders';
 import { goodCopies, type Copy } from './localBook';
 import { fileOf, folderOf, isAmong, type Place } from './paths';
-import type { Corruption } from './problems';
+import type { Loss } from './problems';
 import { shelfOf } from './shelf';
 
 interface CheckOptions extends WorkOptions {
@@ -10,18 +10,16 @@ interface CheckOptions extends WorkOptions {
   rehash?: boolean;
 }
 
-type Finding = Copy | Corruption | 'elsewhere';
-
 async function examine(
   services: Services,
   copy: Copy,
   { rehash, ...options }: CheckOptions,
-): Promise<Finding> {
+): Promise<Copy | Loss> {
   const folder = folderOf(copy);
   const file = await services.files.stat(fileOf(copy, 'pdf'));
   if (!file) {
     // A card without the book's folder is most likely another card.
-    return copy.root === 'external' && !(await services.files.stat(folder)) ? 'elsewhere' : 'file_missing';
+    return copy.root === 'external' && !(await services.files.stat(folder)) ? 'card_missing' : 'file_missing';
   }
   if (!rehash && file.size === copy.size && file.modifiedAt === copy.modifiedAt) return copy;
   return (await foldersOf(services).prove(folder, copy, options)) ?? 'file_altered';
@@ -42,10 +40,10 @@ export function checkCopy(services: Services, place: Place, options: CheckOption
     // A card pulled in the middle of a read can look like damage.
     if (!sound && !(await shelf.probe(copy.root))) return false;
 
-    shelf.setLost(folder, !sound);
+    shelf.setLoss(folder, sound ? undefined : finding);
     if (sound && finding.modifiedAt !== copy.modifiedAt) {
       await shelf.apply(copy.source, { type: 'keep_copy', copy: finding });
-    } else if (!sound && finding !== 'elsewhere') {
+    } else if (!sound && finding !== 'card_missing') {
       await shelf.apply(copy.source, { type: 'damage', copy, problem: finding });
     }
     return sound;

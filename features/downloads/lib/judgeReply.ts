@@ -9,7 +9,7 @@ type Wanted = Pick<CatalogBook, 'fileUrl' | 'sizeBytes' | 'format'>;
 const SIGNATURES = { pdf: '%PDF-', rar: 'Rar!\x1a\x07' };
 const GZIP_SIGNATURE = '\x1f\x8b\x08';
 const WEB_PAGE = /^(\xef\xbb\xbf)?\s*<(!doctype|!--|html|head|body|meta|script|title|h1|\?xml)/i;
-const CONTENT_RANGE = /^bytes[ =](\d+)-\d+\/(\d+|\*)$/i;
+const CONTENT_RANGE = /^bytes[ =](\d+)-(\d+)\/(\d+|\*)$/i;
 
 function retryAfterMs(header = '', now: number): number {
   const wait = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - now;
@@ -47,7 +47,7 @@ function judgeWhole(head: ReplyHead, opening: string, asked: ByteRange, wanted: 
 /** A 206. A browser hides Content-Range unless the host exposes it; then only the length can be checked. */
 function judgePart({ headers }: ReplyHead, opening: string, asked: ByteRange, wanted: Wanted) {
   const { 'content-range': range, 'content-length': length, 'content-type': type = '' } = headers;
-  const [, first, total] = CONTENT_RANGE.exec(range ?? '') ?? [];
+  const [, first, last, total] = CONTENT_RANGE.exec(range ?? '') ?? [];
   // A book can hold markup too, so the middle of one is a page only when the host calls it that.
   if (WEB_PAGE.test(opening) && (asked.start === 0 || type.includes('html'))) {
     return new DownloadError('web_page');
@@ -61,7 +61,10 @@ function judgePart({ headers }: ReplyHead, opening: string, asked: ByteRange, wa
   }
   if (total && total !== '*' && Number(total) !== wanted.sizeBytes) return new DownloadError('file_changed');
   const skip = asked.start - Number(first);
-  return skip >= 0 ? ({ action: 'append', skip } as const) : new DownloadError('bad_range');
+  // What overruns the end of the file is cut off; anywhere else it would land in the middle.
+  const end = Number(last) + 1;
+  const overruns = end < wanted.sizeBytes && Number(first) + Number(length) > end;
+  return skip >= 0 && !overruns ? ({ action: 'append', skip } as const) : new DownloadError('bad_range');
 }
 
 /** A body that was cut before its status was reported. Only its promised length says what it is. */

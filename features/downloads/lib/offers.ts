@@ -1,5 +1,6 @@
 import type { CatalogBook } from '@/features/catalog';
 import { goodCopies, isPending, type LocalBook } from './localBook';
+import { MAX_BOOK_BYTES } from './space';
 
 const ASK_ABOVE_BYTES = 50_000_000;
 
@@ -28,7 +29,7 @@ export function planBatch(
     const record = records.get(book.id);
     const state = record?.state;
     if (state === 'queued' || state === 'downloading' || state === 'extracting') continue;
-    if (state === 'ready' && !hasUpdate(record, book)) continue;
+    if ((state === 'ready' && !hasUpdate(record, book)) || book.sizeBytes > MAX_BOOK_BYTES) continue;
     const continues = record && isPending(record) && record.source.sha256 === book.sha256;
     bookIds.push(book.id);
     bytes += book.sizeBytes - (continues ? record.bytesDone : 0);

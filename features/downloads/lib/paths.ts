@@ -11,7 +11,7 @@ export const FILES = {
   work: 'work',
   partial: 'work/download.part',
   unpacked: 'work/unpacked',
-  copy: 'work/copy.part',
+  draft: 'work/draft.part',
 } as const;
 
 /** One edition of a book on one volume. */
@@ -37,6 +37,8 @@ export function folderOf({ source, root }: Place): FileRef {
   paths.set(source, path);
   return { root, path };
 }
+
+export const isEditionFolder = (name: string): boolean => /^[\da-f]{16}-[\da-f]{16}$/.test(name);
 
 export const inside = ({ root, path }: FileRef, name: string): FileRef => ({ root, path: `${path}/${name}` });
 

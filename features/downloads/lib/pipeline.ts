@@ -6,7 +6,7 @@ import { foldersOf } from './folders';
 import { findInstalled, install } from './install';
 import type { Job } from './job';
 import { downloadPlace, type Copy, type LocalBook } from './localBook';
-import { fileOf, folderOf, isAmong, type Place } from './paths';
+import { fileOf, folderOf, inside, isAmong, type Place } from './paths';
 import { DownloadError, type Problem } from './problems';
 import type { Streak } from './retryPolicy';
 import { shelfOf } from './shelf';
@@ -17,18 +17,24 @@ const MAX_RESTARTS = 3;
 const SIGNS_OF_REPLACEMENT: readonly Problem[] = ['hash_mismatch', 'file_changed', 'bad_range'];
 const RECENT_SYNC_MS = 10 * 60 * 1000;
 
+/** Clears what a killed run left beside the partial file, and an oversized partial. Returns the bytes kept. */
+async function keepOnlyPartial({ files }: Services, place: Place): Promise<number> {
+  const work = fileOf(place, 'work');
+  let kept = 0;
+  for (const { name, size } of await files.list(work)) {
+    const file = inside(work, name);
+    if (file.path === fileOf(place, 'partial').path && size <= place.source.sizeBytes) kept = size;
+    else await files.remove(file);
+  }
+  return kept;
+}
+
 /** Fetches and hashes the file. False means that a file pieced together was wrong, and is worth one more go. */
 async function fetchChecked(services: Services, job: Job, book: LocalBook, streak: Streak): Promise<boolean> {
   const { source } = book;
   const place = downloadPlace(book);
   const partial = fileOf(place, 'partial');
-  const discard = async () => {
-    await services.files.remove(partial);
-    job.bytesDone = 0;
-  };
-
-  job.bytesDone = await foldersOf(services).partialSize(place);
-  if (job.bytesDone > source.sizeBytes) await discard();
+  job.bytesDone = await keepOnlyPartial(services, place);
   if (job.bytesDone < source.sizeBytes) {
     await spaceOf(services).reserve(source.id, place.root, () => spaceNeeded(source, job.bytesDone));
   }
@@ -38,7 +44,8 @@ async function fetchChecked(services: Services, job: Job, book: LocalBook, strea
   job.enter('checking');
   const sha256 = fetched.sha256 ?? (await services.files.sha256(partial, { signal: job.signal }));
   if (sha256 === source.sha256) return true;
-  await discard();
+  await services.files.remove(partial);
+  job.bytesDone = 0;
   if (fetched.clean || book.restarts > 0) throw new DownloadError('hash_mismatch');
   return false;
 }
@@ -59,7 +66,7 @@ async function record(services: Services, place: Place, copy: Copy): Promise<voi
   const shelf = shelfOf(services);
   // The archive goes first: the manifest already vouches for the book, and a full disk gains room.
   await services.files.remove(fileOf(place, 'work'));
-  shelf.setLost(folderOf(place), false);
+  shelf.setLoss(folderOf(place), undefined);
   const book = await shelf.apply(place.source, { type: 'install', copy, at: new Date().toISOString() });
   const cancelled = !isAmong(book.copies.map(folderOf), folderOf(place));
   if (cancelled) await foldersOf(services).remove(folderOf(place));

@@ -41,6 +41,8 @@ const CORRUPTIONS = [
 export const PROBLEMS = [...PAUSES, ...FAILURES, ...CORRUPTIONS] as const;
 export type Problem = (typeof PROBLEMS)[number];
 export type Corruption = (typeof CORRUPTIONS)[number];
+/** Why a recorded copy cannot be opened. */
+export type Loss = Corruption | 'card_missing';
 
 export function stateAfter(problem: Problem): 'paused' | 'failed' | 'corrupt' {
   if (PAUSES.some((pause) => pause === problem)) return 'paused';

@@ -83,6 +83,13 @@ export const queueOf = perApp((services) => {
     for (const { job } of transferring()) if (!job.inBackground) job.interrupt('offline');
   }
 
+  async function followCard(): Promise<void> {
+    if (await shelf.probe('external')) return setbacks.renew(({ problem }) => problem === 'card_missing', 0);
+    for (const [bookId, { job }] of running) {
+      if (shelf.get(bookId)?.storageRoot === 'external') job.interrupt('requeue');
+    }
+  }
+
   return {
     setbacks,
     progress,
@@ -99,7 +106,7 @@ export const queueOf = perApp((services) => {
       shelf.subscribe(wake);
       network.subscribe(followConnection);
       followConnection();
-      services.volumes.subscribe(() => setbacks.renew(({ problem }) => problem === 'card_missing', 0));
+      services.volumes.subscribe(() => void followCard());
       observe(() => {
         if (needsWifi()) for (const { job } of transferring()) job.interrupt('requeue');
         wake();

@@ -5,7 +5,7 @@ import { createTurns } from '@/lib/turns';
 import { foldersOf } from './folders';
 import { checkCopy } from './integrity';
 import { blankBook, downloadFolders, goodCopies, heldFolders } from './localBook';
-import { BOOKS_FOLDER, FILES, folderOf, inside, isAmong } from './paths';
+import { BOOKS_FOLDER, FILES, folderOf, inside, isAmong, isEditionFolder } from './paths';
 import { shelfOf } from './shelf';
 import { canAdopt } from './transition';
 
@@ -31,7 +31,7 @@ async function adoptBook(services: Services, folder: FileRef): Promise<void> {
   const copy = await folders.prove(folder, manifest);
   if (!copy) return folders.remove(folder);
   await folders.tidy(folder);
-  shelf.setLost(folder, false);
+  shelf.setLoss(folder, undefined);
   await shelf.apply(source, { type: 'adopt', copy });
 }
 
@@ -58,8 +58,8 @@ async function sweep(services: Services, root: StorageRoot): Promise<void> {
   const sourceOf = ({ path }: FileRef) =>
     recorded.get(path) ?? (listed ??= byPath(GRADE_IDS.flatMap(catalogOf(services).ofGrade))).get(path);
 
-  for (const { name, isFolder } of entries) {
-    if (!isFolder) continue;
+  for (const { name } of entries) {
+    if (!isEditionFolder(name)) continue;
     const folder = inside(parent, name);
     const source = sourceOf(folder);
     const isNamedBy = (named: typeof heldFolders) => {

@@ -13,7 +13,7 @@ import {
   type LocalBook,
 } from './localBook';
 import { folderOf, isAmong, keyOf } from './paths';
-import { DownloadError } from './problems';
+import { DownloadError, type Loss } from './problems';
 import { createTrackedMap } from './tracked';
 import { transition, type BookEvent } from './transition';
 
@@ -22,14 +22,15 @@ export const shelfOf = perApp((services) => {
   const table = new Table(services.keyValue, 'book', LocalBookSchema);
   const folders = foldersOf(services);
   const cardIn$ = observablePrimitive(false);
-  /** Recorded copies that cannot be used for now, as when another card is in. */
-  const lost = createTrackedMap<true>();
+  /** Copies that cannot be used though the record says so: another card is in, or the record is unwritable. */
+  const lost = createTrackedMap<Loss>();
   const clearing = createTurns();
   const listeners = new Set<() => void>();
   let watchingCard: Promise<unknown> | null = null;
 
   const announce = () => listeners.forEach((listener) => listener());
   const isMounted = (root: StorageRoot) => root === 'internal' || cardIn$.get();
+  const lossOf = (copy: Copy) => lost.get(keyOf(folderOf(copy)));
 
   async function probe(root: StorageRoot): Promise<boolean> {
     if (root === 'internal') return true;
@@ -95,9 +96,10 @@ export const shelfOf = perApp((services) => {
     subscribe: (onChange: () => void): void => void listeners.add(onChange),
     /** Resolves once the deletions under way for the book have ended. */
     cleared: (bookId: string): Promise<void> => clearing(bookId, async () => undefined),
-    setLost: (folder: FileRef, isLost: boolean): void => lost.set(keyOf(folder), isLost || undefined),
+    lossOf,
+    setLoss: (folder: FileRef, loss: Loss | undefined): void => lost.set(keyOf(folder), loss),
     /** The copies that can be opened now, internal first. */
     readable: (book: LocalBook | undefined): Copy[] =>
-      goodCopies(book).filter((copy) => isMounted(copy.root) && !lost.get(keyOf(folderOf(copy)))),
+      goodCopies(book).filter((copy) => isMounted(copy.root) && !lossOf(copy)),
   };
 });

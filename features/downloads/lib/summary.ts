@@ -54,7 +54,7 @@ export function createSummariser(
       bytes.bytesTotal += source.sizeBytes;
       bytes.bytesPerSecond += live?.bytesPerSecond ?? 0;
     }
-    if (counts.active === 0) batch.clear();
+    if (counts.active + counts.paused === 0) batch.clear();
     return { ...counts, ...bytes, secondsLeft: secondsLeft(bytesLeft, bytes.bytesPerSecond) };
   };
 }

@@ -4,6 +4,8 @@ import {
   downloadsOf,
   folderOf,
   foldersOf,
+  goodCopies,
+  isPending,
   shelfOf,
   upkeepOf,
   type LocalBook,
@@ -33,11 +35,14 @@ export const cleanupOf = perApp((services) => {
   const downloads = downloadsOf(services);
   const activity = createActivity<CleanupReport | null>();
 
-  const isCorrupt = (book: LocalBook) => book.state === 'corrupt' && shelf.isMounted(book.storageRoot);
+  const isCorrupt = (book: LocalBook) => downloads.view(book.bookId)?.state === 'corrupt';
 
   async function check(): Promise<CleanupReport> {
     await shelf.load();
-    const copies = shelf.all().flatMap(shelf.readable);
+    const copies = shelf
+      .all()
+      .flatMap(goodCopies)
+      .filter(({ root }) => shelf.isMounted(root));
     const unchecked = new Set<string>();
     const steps = copies.map((copy): Step => ({
       title: copy.source.title,
@@ -50,8 +55,8 @@ export const cleanupOf = perApp((services) => {
     const corrupt: CorruptBook[] = [];
     for (const book of shelf.all().filter(isCorrupt)) {
       const bytes = await foldersOf(services).sizeOf(folderOf(downloadPlace(book)));
-      if (book.error)
-        corrupt.push({ bookId: book.bookId, title: book.source.title, problem: book.error, bytes });
+      const problem = downloads.view(book.bookId)?.problem;
+      if (problem) corrupt.push({ bookId: book.bookId, title: book.source.title, problem, bytes });
     }
     const books = new Set(copies.map(({ source }) => source.id));
     return { corrupt, checked: books.size - unchecked.size, unchecked: unchecked.size };
@@ -75,7 +80,7 @@ export const cleanupOf = perApp((services) => {
     async remove(bookIds: readonly string[]): Promise<void> {
       for (const bookId of bookIds) {
         const book = shelf.get(bookId);
-        if (book && isCorrupt(book)) await (book.damaged ? downloads.remove : downloads.cancel)(bookId);
+        if (book && isCorrupt(book)) await (isPending(book) ? downloads.cancel : downloads.remove)(bookId);
       }
     },
   };

@@ -15,7 +15,7 @@ async function copyVerified(
   target: Place,
   { signal, onProgress, sha256 }: WorkOptions & { sha256?: string },
 ): Promise<FileRef> {
-  const copy = fileOf(target, 'copy');
+  const copy = fileOf(target, 'draft');
   const original = await files.stat(from);
   if (!original) throw new StorageError('not_found');
   await files.copy(from, copy, { signal, onProgress: (copied) => onProgress?.(copied / 2) });
@@ -43,7 +43,7 @@ export async function copyBook(services: Services, original: Copy, to: StorageRo
     const { sha256 } = original;
     const checked = await copyVerified(services, fileOf(original, 'pdf'), target, { ...options, sha256 });
     const copy = await folders.putInPlace(checked, folder, original);
-    shelf.setLost(folder, false);
+    shelf.setLoss(folder, undefined);
     let recorded = false;
     try {
       const { copies } = await shelf.apply(copy.source, { type: 'keep_copy', copy });

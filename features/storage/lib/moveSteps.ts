@@ -25,8 +25,10 @@ export function createMove(services: Services, plan: MovePlan) {
   const copyOn = (root: StorageRoot, bookId: string) =>
     shelf.readable(shelf.get(bookId)).find((copy) => copy.root === root);
   const originals = bookIds.flatMap((bookId) => copyOn(from, bookId) ?? []);
+  const moving = new Set(plan.kind === 'move' ? bookIds : []);
+  /** An unfinished download that changes volume. An update goes where its book goes. */
   const isLeaving = (book: LocalBook | undefined) =>
-    isLocation && book !== undefined && isPending(book) && book.storageRoot === from;
+    book?.storageRoot === from && isPending(book) && (isLocation || moving.has(book.bookId));
   const downloads = shelf.all().filter(isLeaving).map(downloadPlace);
 
   async function ensureCopy(original: Copy, options: WorkOptions): Promise<void> {
@@ -83,11 +85,11 @@ export function createMove(services: Services, plan: MovePlan) {
     /** Deletes the originals, now that every copy is verified and recorded. */
     async commit(): Promise<void> {
       if (plan.kind === 'copy') return;
-      if (isLocation) await settingsOf(services).change({ storageRoot: to });
       for (const { source } of originals) {
         const moved = await keepOnly(to, source.id);
         if (!moved && copyOn(from, source.id)) throw new MoveError('bad_copy');
       }
+      if (isLocation) await settingsOf(services).change({ storageRoot: to });
       for (const book of shelf.all().filter(isLeaving)) await rehome(book);
     },
 

@@ -38,7 +38,9 @@ export const moverOf = perApp((services) => {
     try {
       await plans.put(PLAN_ID, plan);
       const volume = (await services.volumes.list()).find(({ root }) => root === plan.to);
-      if (!volume) throw new MoveError('card_missing');
+      // Only the way back to internal storage is open with the card out, in case the card is gone for good.
+      if (!volume || (plan.kind !== 'location' && !shelf.isMounted('external')))
+        throw new MoveError('card_missing');
       const prepared = await move.prepare();
       neededBytes = prepared.neededBytes;
       if (neededBytes > volume.freeBytes) throw new MoveError('no_space');
