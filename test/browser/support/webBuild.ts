@@ -1,15 +1,15 @@
-import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { lock } from 'proper-lockfile';
 import { buildAssets, expo, ROOT } from '@/scripts/commands';
+import { CACHE, fingerprint } from '@/test/host/cache';
 
 export type Entry = 'production' | 'dev';
 
 /** Builds look for the catalog here, on their own origin, so that one build serves any number of hosts. */
 export const HOST_PREFIX = '/ministry';
 
-const BUILDS = join(ROOT, '.cache/web');
+const BUILDS = join(CACHE, 'web');
 const SOURCES = [
   ...['app', 'assets', 'features', 'lib', 'modules', 'platform', 'scripts', 'shared', 'theme'],
   ...['index.ts', 'start.tsx', 'public/index.html', 'app.json', 'metro.config.js', 'package-lock.json'],
@@ -18,25 +18,13 @@ const ENTRIES = {
   production: { project: '.', sources: SOURCES },
   dev: { project: 'dev', sources: [...SOURCES, 'dev'] },
 };
-const NOT_SOURCE = /\.test\.tsx?$|[\\/](public|generated|node_modules|\.expo)$/;
-
-function filesUnder(path: string): string[] {
-  const entry = statSync(path, { throwIfNoEntry: false });
-  if (!entry || NOT_SOURCE.test(path)) return [];
-  return entry.isFile() ? [path] : readdirSync(path).flatMap((name) => filesUnder(join(path, name)));
-}
 
 /** The file whose presence says that the build was made from the sources as they are now. */
-function stampOf(entry: Entry): string {
-  const hash = createHash('sha1');
-  const files = ENTRIES[entry].sources.flatMap((source) => filesUnder(join(ROOT, source)));
-  for (const file of files) hash.update(file).update(readFileSync(file));
-  return join(BUILDS, entry, `.${hash.digest('hex')}`);
-}
+const stampOf = (entry: Entry) => join(BUILDS, entry, `.${fingerprint(ENTRIES[entry].sources)}`);
 
 async function exportWeb(entry: Entry, folder: string): Promise<void> {
-  await buildAssets();
   const stamp = stampOf(entry);
+  await buildAssets();
   await expo(['export', '--platform', 'web', '--output-dir', folder], {
     cwd: join(ROOT, ENTRIES[entry].project),
     env: { EXPO_PUBLIC_CATALOG_URL: `${HOST_PREFIX}/catalog.json` },

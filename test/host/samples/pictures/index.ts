@@ -1,0 +1,4 @@
+export * from './math';
+export * from './nature';
+export * from './places';
+export * from './science';
