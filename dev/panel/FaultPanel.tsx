@@ -31,7 +31,7 @@ export function FaultPanel({ card }: { card: Card }) {
       {open && (
         <Sheet
           title="Fault panel"
-          subtitle="Stand-ins for development. No release has them."
+          subtitle="Only in development builds"
           onClose={() => setOpen(false)}
           footer={
             <Button
