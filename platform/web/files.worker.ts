@@ -41,13 +41,15 @@ const api = {
 
   sha256: (path: string, watcher: Watcher) =>
     runJob(watcher, async ({ signal, advance }) => {
-      const reader = (await streamOf(path)).getReader({ mode: 'byob' });
+      const chunks = chunksOf(await streamOf(path));
       return digest(async (space) => {
         signal.throwIfAborted();
-        const { value } = await reader.read(space);
-        advance(value?.length ?? 0);
-        return value;
-      }).finally(() => reader.cancel());
+        const { done, value } = await chunks.next();
+        if (done) return;
+        space.set(value);
+        advance(value.length);
+        return space.subarray(0, value.length);
+      }).finally(() => chunks.return());
     }),
 
   fetchRange: (request: StreamRequest, judge: Judge, watcher: Watcher): Promise<RangeOutcome> =>
