@@ -2,9 +2,11 @@ import { build } from 'esbuild';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
 import { buildEnginePage, BUNDLING, ENGINE_WASM } from './enginePage';
+import { collectLicences } from './licences';
 
 const RUNTIME_FOLDERS = ['public/runtime', 'dev/public/runtime'];
 const ENGINE_PAGE = 'modules/engine/dist/engine.html';
+const LICENCES = 'assets/dist/licences.json';
 const WASM = [...Object.values(ENGINE_WASM), require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm')];
 
 /** A running bundler or test sees no change to an unchanged file, and never half of a new one. */
@@ -31,6 +33,7 @@ async function buildAssets(): Promise<void> {
   for (const { path, contents } of outputFiles) await publish(path, contents);
   for (const path of WASM) await publish(path, await readFile(path));
   await update(ENGINE_PAGE, Buffer.from(await buildEnginePage()));
+  await update(LICENCES, Buffer.from(await collectLicences()));
 }
 
 void buildAssets();

@@ -17,7 +17,8 @@ export async function unpackPage(volumes: Volumes, files: FileStore): Promise<Pa
   if (!(await files.stat(page))) {
     const draft = inEngineFolder('draft');
     const { localUri, uri } = await asset.downloadAsync();
-    await files.remove(inEngineFolder());
+    // The folder itself stays: it carries the mark that keeps it out of backups.
+    for (const { name } of await files.list(inEngineFolder())) await files.remove(inEngineFolder(name));
     await disk
       .copy(toPath(localUri ?? uri), await pathOf(volumes, draft), {})
       .catch(failureOn(volumes, draft, disk.faultOf));

@@ -6,7 +6,7 @@ import { load } from './fileSource';
 
 const CHUNK_BYTES = 384 * 1024;
 const CHUNKS_AHEAD = 6;
-const POLL_MS = 4;
+const POLL_MS = 10;
 
 /**
  * UnRAR writes a whole member without yielding, so this worker hears no message meanwhile, and a page
