@@ -42,7 +42,7 @@ export interface RangeRequest {
 }
 
 export interface RangeResult {
-  /** Digest of the whole partial file, when the adapter could work it out as bytes arrived. */
+  /** Digest of a partial file that has reached `maxSize`, when the adapter could work it out as bytes arrived. */
   sha256?: string;
 }
 

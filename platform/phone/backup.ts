@@ -4,11 +4,15 @@ import type { Volumes } from '@/lib/services';
 import { pathOf } from '../locate';
 import { makeFolder } from './disk';
 
-/** Books can be downloaded again, so iCloud should not hold them. Android has backup rules for this. */
-export async function keepBooksOutOfBackup(volumes: Volumes): Promise<void> {
+const REPLACEABLE_FOLDERS = ['books', 'engine'];
+
+/** Keeps what can be fetched or made again out of iCloud. Android has backup rules for this. */
+export async function trimBackup(volumes: Volumes): Promise<void> {
   if (Platform.OS !== 'ios') return;
-  const books = await pathOf(volumes, { root: 'internal', path: 'books' });
-  await makeFolder(books);
-  // blob-util puts "file://" in front and parses the result as an address.
-  await BlobUtil.ios.excludeFromBackupKey(encodeURI(books));
+  for (const path of REPLACEABLE_FOLDERS) {
+    const folder = await pathOf(volumes, { root: 'internal', path });
+    await makeFolder(folder);
+    // blob-util puts "file://" in front and parses the result as an address.
+    await BlobUtil.ios.excludeFromBackupKey(encodeURI(folder));
+  }
 }

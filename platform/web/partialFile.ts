@@ -4,8 +4,8 @@ import { openExclusive, writeAt } from './opfs';
 
 export interface PartialFile {
   write(chunk: Uint8Array): void;
-  /** The digest of the whole file, once nothing more will be written. */
-  finish(): Promise<string>;
+  /** The digest of the whole file, if it has reached its full size. */
+  finish(): Promise<string | undefined>;
   close(): void;
 }
 
@@ -52,9 +52,9 @@ export async function openPartial(
       wake();
       if (fitting.length < fresh.length) throw new TransferError('overlong');
     },
-    finish() {
+    async finish() {
       stopGrowing();
-      return sha256;
+      return size === maxSize ? sha256 : undefined;
     },
     close() {
       handle.close();

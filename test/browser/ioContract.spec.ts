@@ -8,17 +8,17 @@ test('a download outlives its page, and the next one waits for its lock', async 
   const next = await context.newPage();
   await Promise.all([openRig(page, site), openRig(next, site)]);
   await page.evaluate(() => transferSteps.stalled(rig).then(() => {}));
+  await expect
+    .poll(() => next.evaluate(() => rig.files.stat(transferSteps.PARTIAL)))
+    .toMatchObject({ size: 300_000 });
 
-  const kept = await next.evaluate(async () => {
-    const { size } = await rig.files.stat(transferSteps.PARTIAL);
+  await next.evaluate(async () => {
+    const headers = { Range: 'bytes=300000-' };
     await new Promise((onProgress) => {
-      const headers = { Range: `bytes=${size}-` };
       window.resumed = transferSteps.request(rig, { size: 400_000 }, { headers, onProgress });
     });
-    return size;
   });
-  await page.close();
+  await page.reload();
 
-  expect(kept).toBe(300_000);
   await next.evaluate(() => resumed.then(() => transferSteps.expectPartial(rig, 400_000)));
 });

@@ -56,7 +56,7 @@ export const transfer: Suite = {
 
     await expectPartial(rig, LARGE);
     expect(progress.at(-1)).to.equal(LARGE - 1000);
-    expect(sha256).to.be.oneOf([undefined, await rig.files.sha256(PARTIAL)]);
+    expect(sha256).to.equal(rig.transfer.streams ? await rig.files.sha256(PARTIAL) : undefined);
   },
 
   'shows the judge the status, headers and opening, once': async (rig) => {

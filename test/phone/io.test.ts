@@ -2,7 +2,7 @@ import { resetPhone, setCardMounted, setConnection, storage, tasks } from './dou
 import { rmSync } from 'node:fs';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { keepBooksOutOfBackup } from '@/platform/phone/backup';
+import { trimBackup } from '@/platform/phone/backup';
 import { suites } from '../contract/io';
 import { startReplyServer } from '../contract/replyServer';
 import { external, failureOf, internal, LARGE, type Rig } from '../contract/support';
@@ -92,10 +92,11 @@ describe('on a phone', () => {
     expect(onProgress.mock.calls).toEqual([[5]]);
   });
 
-  test('iCloud is told to skip books, and nothing else', async () => {
-    await keepBooksOutOfBackup(rig.volumes);
+  test('iCloud is told to skip books and the engine, and not notes', async () => {
+    await trimBackup(rig.volumes);
 
-    expect([...storage.notBackedUp]).toEqual(Platform.OS === 'ios' ? [`${storage.documents}/books`] : []);
+    const skipped = Platform.OS === 'ios' ? ['books', 'engine'] : [];
+    expect([...storage.notBackedUp]).toEqual(skipped.map((name) => `${storage.documents}/${name}`));
   });
 
   test('mobile data is metered, and no address is probed to learn that', () => {
