@@ -1,2 +1,4 @@
 export { GradeView } from './views/GradeView';
+export { HelpView } from './views/HelpView';
+export { LicencesView } from './views/LicencesView';
 export { SettingsView } from './views/SettingsView';

@@ -20,6 +20,9 @@ export const { useText } = defineStrings(
     about: 'About',
     help: 'Help',
     licences: 'Credits and licences',
+    licencesDetail: 'Made with UnRAR, PDFium, PhET simulations and more.',
+    thanks: 'With thanks to',
+    packages: 'Open-source packages',
     version: 'Kurrasa {{version}}',
   },
   {
@@ -40,6 +43,9 @@ export const { useText } = defineStrings(
     about: 'حول التطبيق',
     help: 'المساعدة',
     licences: 'الشكر والتراخيص',
+    licencesDetail: 'يستعين التطبيق بـ UnRAR وPDFium ومحاكاة PhET وغيرها.',
+    thanks: 'مع الشكر',
+    packages: 'حزم مفتوحة المصدر',
     version: 'كرّاسة {{version}}',
   },
 );

@@ -64,7 +64,6 @@ export function SettingsView() {
 
       <Group label={t('about')}>
         <GroupRow icon="help-circle" label={t('help')} onPress={() => router.navigate('/settings/help')} />
-        <GroupRow icon="heart" label={t('licences')} onPress={() => router.navigate('/settings/licences')} />
       </Group>
 
       <Text variant="caption" color="muted" align="center">
