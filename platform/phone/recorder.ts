@@ -22,6 +22,7 @@ const allowRecording = (allowsRecording: boolean) =>
 
 async function recordVoice(path: string): Promise<Capture> {
   const { extension, sampleRate, android, ios } = RecordingPresets.HIGH_QUALITY;
+  // eslint-disable-next-line import/namespace -- It is a native object, which the rule takes for a namespace.
   const recorder = new AudioModule.AudioRecorder({
     ...(Platform.OS === 'ios' ? ios : android),
     extension,

@@ -32,7 +32,7 @@ export interface FinishedTake extends Take {
 const internal = (path: string): FileRef => ({ root: 'internal', path });
 const folderOf = ({ id }: Take) => internal(`recording/${id}`);
 const draftFiles = (take: Take) => filesAt(`${folderOf(take).path}/lesson`, take);
-const keptFiles = (take: Take) => filesAt(`notes/${take.id}`, take);
+const keptFiles = (take: Take) => filesAt(`notes/lessons/${take.id}`, take);
 
 function filesAt(stem: string, { extension }: Take) {
   return { file: internal(`${stem}.${extension}`), picture: internal(`${stem}.png`) };
