@@ -12,18 +12,19 @@ const DROPPED = ACCENTS + ARABIC_MARKS + TATWEEL + UNSEEN;
 const LETTER = '[A-Za-z\u00C0-\u052F\uFB00-\uFB06]';
 const PLAIN = ' -~\u0621\u0627\u0628\u062A-\u063A\u0641-\u0648\u064A';
 
+/** A line break inside a word, or inside a compound such as 1990-1995, which keeps its hyphen. */
+const BREAK_IN_WORD = new RegExp(`[-\u00AD\u2010](?<=${LETTER}.)[ \r]*\n *(?=${LETTER})|\n(?<=\\S-\n)`, 'g');
+
+export const mendWords = (text: string): string => text.replace(BREAK_IN_WORD, '');
+
 /**
  * The few pieces of a text that folding changes, ASCII capitals aside. Hermes has no JIT and
  * normalises through the system, so the regex engine skips the rest and each character is worked out once.
  */
 const PIECES = new RegExp(
-  [
-    // A line break inside a word, or inside a compound such as 1990-1995, which keeps its hyphen.
-    `([-\u00AD\u2010](?<=${LETTER}.)[ \r]*\n *(?=${LETTER})|\n(?<=\\S-\n))`,
-    `\\s[\\s${DROPPED}]+`,
-    '[\uD800-\uDBFF][\uDC00-\uDFFF]',
-    `[^${PLAIN}]`,
-  ].join('|'),
+  [`(${BREAK_IN_WORD.source})`, `\\s[\\s${DROPPED}]+`, '[\uD800-\uDBFF][\uDC00-\uDFFF]', `[^${PLAIN}]`].join(
+    '|',
+  ),
   'g',
 );
 const DROPPED_CHARACTERS = new RegExp(`[${DROPPED}]`, 'g');
