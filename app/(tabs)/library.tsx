@@ -1,1 +1,1 @@
-export { NotFoundView as default } from '@/features/shell';
+export { LibraryView as default } from '@/features/library';

@@ -1,0 +1,50 @@
+import { useSelector } from '@legendapp/state/react';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { catalogOf } from '@/features/catalog';
+import { joinFacts } from '@/lib/i18n';
+import { useServices } from '@/lib/services';
+import { Badge, openBook, Tap, Text } from '@/shared';
+import { radius, space } from '@/theme';
+import type { ShelfBook } from '../lib/shelf';
+import { useText } from '../strings';
+import { Cover } from './Cover';
+
+export const BookTile = memo(function BookTile({ book, width }: { book: ShelfBook; width: number }) {
+  const t = useText();
+  const { bookId, title, subject, edition, ready } = book;
+  const catalog = catalogOf(useServices());
+  const isOutdated = useSelector(() => (catalog.find(bookId)?.edition ?? edition) !== edition);
+
+  return (
+    <Tap testID={`tile-${bookId}`} onPress={() => openBook(bookId)} style={[styles.tile, { width }]}>
+      <Cover book={ready} width={width} />
+      <View style={styles.words}>
+        <Text variant="book" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={2}>
+          {joinFacts(subject, edition)}
+        </Text>
+      </View>
+      <View style={styles.corners}>
+        {!ready && <Badge tone="warning" icon="alert-circle" label={t('missing')} />}
+        {ready && isOutdated && <Badge tone="accent" icon="arrow-up-circle" label={t('newEdition')} />}
+        {ready?.lastReadAt && (
+          <Badge
+            tone="card"
+            label={t('percent', { percent: Math.floor((100 * ready.lastPage) / ready.pageCount) })}
+            style={styles.progress}
+          />
+        )}
+      </View>
+    </Tap>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.md },
+  words: { gap: 2, paddingHorizontal: 2, paddingVertical: space.sm },
+  corners: { position: 'absolute', top: 0, width: '100%', aspectRatio: 3 / 4, padding: space.sm },
+  progress: { alignSelf: 'flex-end', marginTop: 'auto' },
+});

@@ -1,0 +1,1 @@
+export { LibraryView } from './views/LibraryView';
