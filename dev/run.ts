@@ -23,9 +23,8 @@ async function run(): Promise<void> {
 
   const appPort = await portFrom(8081);
   const catalogUrl = `http://localhost:${hostPort}/catalog.json`;
-  console.log(
-    `\n  Open Kurrasa at   http://localhost:${appPort}\n  ${books.length} sample books   ${catalogUrl}\n`,
-  );
+  console.log(`\nThe stand-in host has ${books.length} sample books at ${catalogUrl}`);
+  console.log(`Open Kurrasa at http://localhost:${appPort} (the first load takes about a minute)\n`);
 
   const stop = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop.abort());

@@ -26,14 +26,13 @@ export const ignoreRange = () => mishearing(() => ({ range: undefined }));
 
 /** Starts earlier or later than asked, and says so in Content-Range. */
 export const shiftedRange = (by: number) =>
-  mishearing(({ range = { start: 0, end: Infinity } }) => {
-    if (range === 'unsatisfiable') return {};
-    const start = Math.max(0, range.start + by);
-    return { range: { start, end: Math.max(start, range.end) } };
-  });
+  mishearing(({ range = 'bytes=0-' }) => ({
+    range: range.replace(/\d+/, (start) => String(Math.max(0, Number(start) + by))),
+  }));
 
 /** Answers 416 whatever was asked. */
-export const unsatisfiable = () => mishearing(() => ({ range: 'unsatisfiable', ifRange: undefined }));
+export const unsatisfiable = () =>
+  mishearing(({ content }) => ({ range: `bytes=${content.size}-`, ifRange: undefined }));
 
 /** Serves another file, under its own ETag, while the catalog still describes the first. */
 export function replaced(file: Source): Fault {

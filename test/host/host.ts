@@ -1,11 +1,10 @@
 import type { IncomingHttpHeaders, IncomingMessage, RequestListener, ServerResponse } from 'node:http';
-import parseRange from 'range-parser';
 import type { CatalogBook } from '@/features/catalog';
 import { contentOf, sha256Of } from './content';
 import { CATALOG, createFaultPlan } from './faultPlan';
 import { createLink } from './link';
 import { listen, type Binding } from './listen';
-import { textReply, type Ask, type Reply } from './reply';
+import { textReply, type Reply } from './reply';
 import { createShelf, type NewBook } from './shelf';
 
 export interface LoggedRequest {
@@ -31,12 +30,6 @@ const COMMON_HEADERS = {
   'cache-control': 'no-store',
 };
 
-function rangeOf(headers: IncomingHttpHeaders): Pick<Ask, 'range' | 'ifRange'> {
-  // The reply fits the range to the file, since a fault may swap the file first.
-  const ranges = parseRange(Number.MAX_SAFE_INTEGER, headers.range ?? '');
-  return { range: Array.isArray(ranges) ? ranges[0] : undefined, ifRange: headers['if-range']?.toString() };
-}
-
 /** Starts a stand-in for the ministry's catalog and file host, with no books on it. */
 export async function startHost(binding?: Binding) {
   const shelf = createShelf();
@@ -46,7 +39,7 @@ export async function startHost(binding?: Binding) {
   const requests: LoggedRequest[] = [];
 
   function answer(url: URL, headers: IncomingHttpHeaders): Reply {
-    const asked = { url, ...rangeOf(headers) };
+    const asked = { url, range: headers.range, ifRange: headers['if-range']?.toString() };
     if (url.pathname === CATALOG_PATH) {
       const content = contentOf(Buffer.from(JSON.stringify(shelf.records())));
       return faults.answer(CATALOG, {

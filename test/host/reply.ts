@@ -1,3 +1,4 @@
+import parseRange from 'range-parser';
 import { contentOf, sliced, type Content } from './content';
 
 /** A request, with the file it names. */
@@ -6,8 +7,7 @@ export interface Ask {
   content: Content;
   type: string;
   etag: string;
-  /** `end` is inclusive, as in HTTP. */
-  range?: { start: number; end: number } | 'unsatisfiable';
+  range?: string;
   ifRange?: string;
 }
 
@@ -35,14 +35,14 @@ export function textReply(status: number, text: string, headers: Reply['headers'
 export function fileReply({ content, type, etag, range, ifRange = etag }: Ask): Reply {
   const headers = { 'content-type': type, 'accept-ranges': 'bytes', etag };
   if (!range || ifRange !== etag) return { status: 200, headers, body: content, offset: 0 };
-  if (range === 'unsatisfiable' || range.start >= content.size) {
-    return textReply(416, '', { 'content-range': `bytes */${content.size}` });
-  }
-  const end = Math.min(range.end, content.size - 1);
+  const ranges = parseRange(content.size, range);
+  const [first] = Array.isArray(ranges) ? ranges : [];
+  if (!first) return textReply(416, '', { 'content-range': `bytes */${content.size}` });
+  const { start, end } = first;
   return {
     status: 206,
-    headers: { ...headers, 'content-range': `bytes ${range.start}-${end}/${content.size}` },
-    body: sliced(content, range.start, end + 1),
-    offset: range.start,
+    headers: { ...headers, 'content-range': `bytes ${start}-${end}/${content.size}` },
+    body: sliced(content, start, end + 1),
+    offset: start,
   };
 }
