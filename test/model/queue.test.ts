@@ -81,7 +81,7 @@ describe('the queue', () => {
     expect(device.downloads.summary().bytesDone).toBeGreaterThanOrEqual(before.bytesDone);
     expect(device.ministry.requestsFor('d')).toEqual([]);
 
-    await device.downloads.resumeAll();
+    await device.downloads.download(device.downloads.pausedIds());
     await device.reach('d', 'ready');
     expect(device.ministry.bytesSent()).toBe(1_220_000);
   });

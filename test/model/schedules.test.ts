@@ -125,12 +125,7 @@ function createModel(device) {
     pause: (id) => command([id], 'stop', device.downloads.pause(id)),
     cancel: (id) => command([id], 'stop', device.downloads.cancel(id)),
     pauseAll: () => command(IDS, undefined, device.downloads.pauseAll()),
-    resumeAll: () =>
-      command(
-        IDS.filter((id) => asked.get(id) !== 'download'),
-        undefined,
-        device.downloads.resumeAll(),
-      ),
+    resumeAll: () => steps.download(device.downloads.pausedIds()),
     downloadNext: (id) => device.downloads.downloadNext(id).catch(expectUnsaved),
     remove(id) {
       owned.delete(id);

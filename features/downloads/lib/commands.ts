@@ -22,13 +22,13 @@ export function createCommands(services: Services) {
 
   /** Commands take effect in the order they were given, however many books each names. */
   function forEachOf<T>(list: () => readonly T[], act: (item: T, index: number) => Promise<unknown>) {
-    return turns('', async () => {
-      await shelf.load();
+    const actOnAll = async () => {
       for (const [index, item] of list().entries()) {
         if (index > 0 && index % SLICE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
         await act(item, index);
       }
-    });
+    };
+    return turns('', () => shelf.load().then(() => shelf.inBulk(actOnAll)));
   }
 
   const recordOf = (bookId: string) => () => [shelf.get(bookId) ?? []].flat();
@@ -60,12 +60,15 @@ export function createCommands(services: Services) {
     queue.setbacks.set(bookId, undefined);
   }
 
-  function requestAll(list: () => readonly string[]): Promise<void> {
+  function download(bookIds: readonly string[]): Promise<void> {
     let last: number | undefined;
-    return forEachOf(list, (bookId, index) => {
-      last ??= inQueueOrder().at(-1)?.order ?? 0;
-      return request(bookId, last + index + 1, index < MAX_TRANSFERS);
-    });
+    return forEachOf(
+      () => bookIds,
+      (bookId, index) => {
+        last ??= inQueueOrder().at(-1)?.order ?? 0;
+        return request(bookId, last + index + 1, index < MAX_TRANSFERS);
+      },
+    );
   }
 
   async function stop({ bookId, source }: LocalBook, type: 'pause' | 'cancel' | 'delete'): Promise<void> {
@@ -104,7 +107,7 @@ export function createCommands(services: Services) {
 
   return {
     /** Downloads, resumes, retries or updates each book, whichever it needs. Others are left as they are. */
-    download: (bookIds: readonly string[]): Promise<void> => requestAll(() => bookIds),
+    download,
 
     /** Puts a waiting book at the head of the queue. */
     downloadNext: (bookId: string): Promise<void> =>
@@ -126,8 +129,8 @@ export function createCommands(services: Services) {
       return forEachOf(list, (book) => stop(book, 'pause'));
     },
 
-    resumeAll: (): Promise<void> =>
-      requestAll(() => inQueueOrder().flatMap((book) => (book.state === 'paused' ? book.bookId : []))),
+    /** In queue order, for "Resume all". */
+    pausedIds: (): string[] => inQueueOrder().flatMap((book) => (book.state === 'paused' ? book.bookId : [])),
 
     /** Gives up a download and its partial file. An installed edition stays. */
     cancel: discard('cancel'),

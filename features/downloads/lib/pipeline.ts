@@ -77,7 +77,8 @@ export async function runPipeline(services: Services, job: Job, book: LocalBook,
   if (book.source.sizeBytes > MAX_BOOK_BYTES) throw new DownloadError('too_large');
   const shelf = shelfOf(services);
   const place = downloadPlace(book);
-  await shelf.cleared(book.bookId);
+  // What the book gave up goes first: it frees space, and may lie in this very folder.
+  await shelf.clear(book.source, folderOf(place));
   await foldersOf(services).inTurn(folderOf(place), async () => {
     job.throwIfInterrupted();
     const installed = await findInstalled(services, job, place);

@@ -40,12 +40,13 @@ export const queueOf = perApp((services) => {
     awake = true;
     void Promise.resolve().then(() => {
       awake = false;
-      if (started) startDueBooks();
+      if (started) reconcile();
       summary.set(steadySummary('', summarise(shelf.all())));
     });
   }
 
-  function startDueBooks(): void {
+  function reconcile(): void {
+    if (needsWifi()) for (const { job } of transferring()) job.interrupt('requeue');
     const transfers = transferring().length;
     const open = transfers < MAX_TRANSFERS && holds$.peek() === 0 && !needsWifi();
     const idle = (open ? shelf.all() : [])
@@ -103,14 +104,10 @@ export const queueOf = perApp((services) => {
 
     start(): void {
       started = true;
-      shelf.subscribe(wake);
       network.subscribe(followConnection);
       followConnection();
       services.volumes.subscribe(() => void followCard());
-      observe(() => {
-        if (needsWifi()) for (const { job } of transferring()) job.interrupt('requeue');
-        wake();
-      });
+      observe(() => [shelf.all(), shelf.isMounted('external'), needsWifi()], wake);
     },
 
     interrupt: (bookId: string): void => running.get(bookId)?.job.interrupt('command'),

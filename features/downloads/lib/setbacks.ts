@@ -18,6 +18,7 @@ export function createSetbacks(onChange: () => void) {
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
 
   function set(bookId: string, setback: Setback | undefined): void {
+    if (setbacks.untracked.get(bookId) === setback) return;
     clearTimeout(timers.get(bookId));
     timers.delete(bookId);
     setbacks.set(bookId, setback);

@@ -3,6 +3,7 @@ import type { CatalogBook } from '@/features/catalog';
 import { Table } from '@/lib/persistence';
 import { perApp, type FileRef, type StorageRoot } from '@/lib/services';
 import { createTurns } from '@/lib/turns';
+import { createChanges } from './changes';
 import { foldersOf } from './folders';
 import {
   blankBook,
@@ -25,12 +26,19 @@ export const shelfOf = perApp((services) => {
   /** Copies that cannot be used though the record says so: another card is in, or the record is unwritable. */
   const lost = createTrackedMap<Loss>();
   const clearing = createTurns();
-  const listeners = new Set<() => void>();
+  const changes = createChanges();
+  /** The table's own list would wake its watchers at every write. */
+  let records: readonly LocalBook[] | null = null;
   let watchingCard: Promise<unknown> | null = null;
 
-  const announce = () => listeners.forEach((listener) => listener());
   const isMounted = (root: StorageRoot) => root === 'internal' || cardIn$.get();
   const lossOf = (copy: Copy) => lost.get(keyOf(folderOf(copy)));
+
+  function publish(): void {
+    if (records === table.all()) return;
+    records = table.all();
+    changes.announce();
+  }
 
   async function probe(root: StorageRoot): Promise<boolean> {
     if (root === 'internal') return true;
@@ -39,7 +47,6 @@ export const shelfOf = perApp((services) => {
       () => false,
     );
     cardIn$.set(mounted);
-    announce();
     return mounted;
   }
 
@@ -78,7 +85,7 @@ export const shelfOf = perApp((services) => {
     for (const folder of event.type === 'install' ? trashed : [...trashed, ...abandoned]) {
       void clear(source, folder);
     }
-    announce();
+    publish();
     return after;
   }
 
@@ -89,11 +96,11 @@ export const shelfOf = perApp((services) => {
     /** Asks the system whether the volume is mounted. */
     probe,
     /** The card is looked for first, so that its books never flash as missing. */
-    load: (): Promise<void> => (watchingCard ??= watchCard()).then(() => table.load()),
-    isLoaded: (): boolean => table.isLoaded(),
+    load: (): Promise<void> => (watchingCard ??= watchCard()).then(() => table.load()).then(publish),
+    isLoaded: changes.tracking(() => records !== null),
     get: (bookId: string): LocalBook | undefined => table.get(bookId),
-    all: (): readonly LocalBook[] => table.all(),
-    subscribe: (onChange: () => void): void => void listeners.add(onChange),
+    all: changes.tracking(() => records ?? []),
+    inBulk: changes.inBulk,
     /** Resolves once the deletions under way for the book have ended. */
     cleared: (bookId: string): Promise<void> => clearing(bookId, async () => undefined),
     lossOf,

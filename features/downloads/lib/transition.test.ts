@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { blankBook, heldFolders, LocalBookSchema } from './localBook';
+import { blankBook, LocalBookSchema } from './localBook';
 import { folderOf, isAmong } from './paths';
 import { transition } from './transition';
 
@@ -84,7 +84,7 @@ test('no run of events makes a record that cannot be stored, or forgets a folder
     return run.every((event) => {
       const earlier = book.copies.map(folderOf);
       book = transition(book, event);
-      const held = heldFolders(book);
+      const held = book.copies.map(folderOf);
       return (
         v.is(LocalBookSchema, book) &&
         (book.state !== 'ready' || (book.pdfPath !== null && !book.damaged)) &&

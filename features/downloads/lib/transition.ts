@@ -4,7 +4,6 @@ import {
   DOWNLOAD_STATES,
   downloadPlace,
   goodCopies,
-  heldFolders,
   isPending,
   NO_PROBLEM,
   type Copy,
@@ -175,7 +174,7 @@ export function transition(before: LocalBook, event: BookEvent): LocalBook {
 
   const book = changed.state === 'ready' ? atRest(changed) : changed;
   const [first] = book.copies;
-  const held = heldFolders(book);
+  const kept = book.copies.map(folderOf);
   const hasArchive = isPending(book) && book.source.format === 'rar' && book.bytesDone > 0;
   return {
     ...book,
@@ -183,6 +182,6 @@ export function transition(before: LocalBook, event: BookEvent): LocalBook {
     pdfPath: first ? fileOf(first, 'pdf').path : null,
     archivePath: hasArchive ? fileOf(downloadPlace(book), 'partial').path : null,
     // A copy is given up in the same write that lists it for deletion, so no kill leaves it behind.
-    trash: [...book.trash, ...before.copies.map(folderOf)].filter((folder) => !isAmong(held, folder)),
+    trash: [...book.trash, ...before.copies.map(folderOf)].filter((folder) => !isAmong(kept, folder)),
   };
 }
