@@ -63,9 +63,7 @@ export function createMinistry() {
       const file = served.get(url);
       const log = { id: file?.id, headers, range: headers.Range, background, at: Date.now(), bytesSent: 0 };
       requests.push(log);
-      const [, start, end] = /^bytes=(\d+)-(\d*)$/.exec(headers.Range) ?? [];
-      const range = start && { start: Number(start), end: end ? Number(end) : Infinity };
-      const ask = { ...file, url: new URL(url), type: 'application/octet-stream', range };
+      const ask = { ...file, url: new URL(url), type: 'application/octet-stream', range: headers.Range };
       return { log, reply: file ? plan.answer(file.id, ask) : textReply(404, 'Not found') };
     },
   };
