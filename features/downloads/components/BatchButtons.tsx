@@ -10,6 +10,8 @@ import { useFirstTap } from '../hooks/useFirstTap';
 import { downloadsOf } from '../lib';
 import { useListText } from '../strings/list';
 
+const NO_BREAK = '\u00A0';
+
 interface Offer {
   label: string;
   icon: IconName;
@@ -28,7 +30,7 @@ function useOffers(bookIds: readonly string[]): Offer[] {
   const size = useSelector(() => {
     const batch = downloads.planBatch(bookIds);
     const paused = new Set(pausedIds(services));
-    return batch.bookIds.some((id) => !paused.has(id)) && formatBytes(batch.bytes);
+    return batch.bookIds.some((id) => !paused.has(id)) && formatBytes(batch.bytes).replace(' ', NO_BREAK);
   });
 
   const offers: Offer[] = [];
@@ -74,6 +76,13 @@ export function BatchButtons({ bookIds }: { bookIds: readonly string[] }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: {
+    flexGrow: 1,
+    flexBasis: 300,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   first: { flex: 1, paddingHorizontal: space.sm, paddingVertical: 0 },
 });

@@ -37,7 +37,13 @@ export const BookRow = memo(function BookRow({ bookId, gradeId, onOptions }: Boo
 });
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.md, paddingTop: 0, paddingBottom: space.sm, paddingHorizontal: space.md },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingTop: 0,
+    paddingBottom: space.sm,
+    paddingHorizontal: space.md,
+  },
   heading: { marginHorizontal: -space.md, padding: space.md, borderRadius: radius.card },
   centred: { alignSelf: 'center' },
 });

@@ -86,8 +86,8 @@ function Meter({ title, figure, value, color, detail }: MeterProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
-  meter: { gap: space.sm },
+  card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: space.xl },
+  meter: { flexGrow: 8, flexBasis: 300, flexShrink: 1, gap: space.sm },
   headline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
   figures: { fontVariant: ['tabular-nums'] },

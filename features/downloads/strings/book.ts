@@ -47,7 +47,7 @@ export const { text: bookText, useText: useBookText } = defineStrings(
     wifiOnly: '“Wi-Fi only” is on',
 
     isNext: 'This book is next in the queue.',
-    cancelTitle: 'Cancel this download?',
+    cancelTitle: 'Discard this download?',
     cancelMessage: 'The {{size}} of “{{title}}” downloaded so far will be thrown away.',
     discard: 'Discard download',
     deleteTitle: 'Delete this book’s file?',
@@ -116,7 +116,7 @@ export const { text: bookText, useText: useBookText } = defineStrings(
     wifiOnly: 'خيار «عبر Wi-Fi فقط» مفعّل',
 
     isNext: 'هذا الكتاب هو التالي في الدور.',
-    cancelTitle: 'إلغاء هذا التنزيل؟',
+    cancelTitle: 'التخلي عن هذا التنزيل؟',
     cancelMessage: 'سيُحذف ما نُزّل حتى الآن من «{{title}}» ({{size}}).',
     discard: 'حذف ما نُزّل',
     deleteTitle: 'حذف ملف هذا الكتاب؟',

@@ -1,13 +1,13 @@
 import { useSelector } from '@legendapp/state/react';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { catalogOf } from '@/features/catalog';
 import { formatGrade, useCommonText } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { useSetting } from '@/lib/settings';
 import { IconButton, Overline, Screen, Segments, useContentFrame } from '@/shared';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 import { BookOptions } from '../components/BookOptions';
 import { BookRow } from '../components/BookRow';
 import { CatalogNotices } from '../components/CatalogNotices';
@@ -17,8 +17,14 @@ import { useCatalogRefresh } from '../hooks/useCatalogRefresh';
 import { OTHER_GRADES, useListedBooks } from '../hooks/useListedBooks';
 import { useListText } from '../strings/list';
 
+const GUTTER = space.md;
+const TWO_COLUMNS_FROM = 700;
+
 const keyOf = (row: string) => `row:${row}`;
 const typeOf = (row: string) => (row === OTHER_GRADES ? 'heading' : 'book');
+const spanOf = (layout: { span?: number }, row: string, _index: number, columns: number) => {
+  layout.span = row === OTHER_GRADES ? columns : 1;
+};
 // The two tabs share rows, so following one of them would scroll the tabs out of view.
 const STAY_PUT = { disabled: true };
 
@@ -28,7 +34,8 @@ export function DownloadsView() {
   const catalog = catalogOf(useServices());
   const known = useSelector(() => catalog.isKnown());
   const gradeId = useSetting('gradeId');
-  const { padding } = useContentFrame();
+  const { width, padding } = useContentFrame(size.grid);
+  const columns = width / useWindowDimensions().fontScale < TWO_COLUMNS_FROM ? 1 : 2;
   const { refreshing, refresh } = useCatalogRefresh();
   const { tab, chooseTab, bookIds, rows, newCount } = useListedBooks(gradeId);
   const [optionsFor, setOptionsFor] = useState<string | null>(null);
@@ -40,7 +47,9 @@ export function DownloadsView() {
           <Overline>{t('otherGrades')}</Overline>
         </View>
       ) : (
-        <BookRow bookId={item} gradeId={gradeId} onOptions={setOptionsFor} />
+        <View style={styles.cell}>
+          <BookRow bookId={item} gradeId={gradeId} onOptions={setOptionsFor} />
+        </View>
       ),
     [t, gradeId],
   );
@@ -71,6 +80,7 @@ export function DownloadsView() {
     <Screen
       title={common('downloads')}
       subtitle={gradeId ? formatGrade(gradeId) : undefined}
+      maxWidth={size.grid}
       actions={
         <IconButton
           icon="refresh-cw"
@@ -87,11 +97,13 @@ export function DownloadsView() {
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        numColumns={columns}
+        overrideItemLayout={spanOf}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={STAY_PUT}
         refreshing={refreshing}
         onRefresh={refresh}
-        contentContainerStyle={padding}
+        contentContainerStyle={{ ...padding, paddingHorizontal: padding.paddingHorizontal - GUTTER / 2 }}
       />
       {optionsFor !== null && <BookOptions bookId={optionsFor} onClose={() => setOptionsFor(null)} />}
     </Screen>
@@ -99,6 +111,7 @@ export function DownloadsView() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.md, paddingBottom: space.md },
-  heading: { paddingTop: space.md, paddingBottom: space.sm },
+  header: { gap: GUTTER, paddingBottom: GUTTER, paddingHorizontal: GUTTER / 2 },
+  cell: { flexGrow: 1, paddingBottom: GUTTER, paddingHorizontal: GUTTER / 2 },
+  heading: { paddingTop: space.md, paddingBottom: space.sm, paddingHorizontal: GUTTER / 2 },
 });
