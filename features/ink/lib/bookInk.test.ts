@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { setImmediate as settle } from 'node:timers/promises';
 import { memoryKeyValue } from '@/test/support/memoryKeyValue';
 import { createBookInk } from './bookInk';

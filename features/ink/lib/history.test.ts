@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { advance, redo, startAt, undo } from './history';
 
 it('undoes the last 50 steps and redoes them all', () => {

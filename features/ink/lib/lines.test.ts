@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { curveThrough } from './curve';
 import { isRubbed, runsOnPage, simplify, TOLERANCE } from './lines';
 import { shapesOf } from './shapes';

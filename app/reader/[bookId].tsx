@@ -1,0 +1,1 @@
+export { ReaderView as default } from '@/features/reader';
