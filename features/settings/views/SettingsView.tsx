@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import { ReadAloudSettings } from '@/features/read-aloud';
 import { StorageGroup } from '@/features/storage';
 import { formatGrade, useCommonText } from '@/lib/i18n';
 import { useSetting } from '@/lib/settings';
@@ -61,6 +62,8 @@ export function SettingsView() {
           />
         </GroupRow>
       </Group>
+
+      <ReadAloudSettings />
 
       <Group label={t('about')}>
         <GroupRow icon="help-circle" label={t('help')} onPress={() => router.navigate('/settings/help')} />
