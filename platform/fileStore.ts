@@ -34,15 +34,13 @@ export function createFileStore(volumes: Volumes, disk: Disk): FileStore {
   const change = (file: FileRef, work: (path: string) => Promise<void>) =>
     inTurn(`${file.root}/${file.path}`, () => at(file, work));
 
+  /** Locates the root again afterwards: a card pulled just now must not read as deleted files. */
+  const inspect = <T>(file: FileRef, look: (path: string) => Promise<T>) =>
+    at(file, (path) => look(path).finally(() => volumes.locate(file.root)));
+
   return {
-    stat: (file) =>
-      at(file, async (path) => {
-        const entry = await disk.stat(path);
-        // A card pulled just now must not read as a deleted file.
-        if (!entry) await volumes.locate(file.root);
-        return entry;
-      }),
-    list: (folder) => at(folder, disk.list),
+    stat: (file) => inspect(file, disk.stat),
+    list: (folder) => inspect(folder, disk.list),
     readText: (file) => at(file, disk.readText),
     write: (file, content) =>
       change(file, async (path) => {

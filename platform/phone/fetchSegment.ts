@@ -32,8 +32,8 @@ export function fetchSegment(request: RangeRequest, segment: string): Promise<Ar
     let deadline: ReturnType<typeof setTimeout> | undefined;
 
     const options = {
-      // Both systems would decode gzip unasked, and offsets would no longer match the host's.
-      headers: { 'Accept-Encoding': 'identity', ...headers },
+      // iOS would invite gzip for a range too, and offsets would no longer match the host's.
+      headers: 'Range' in headers ? { ...headers, 'Accept-Encoding': 'identity' } : headers,
       sessionType: background ? FileSystemSessionType.BACKGROUND : FileSystemSessionType.FOREGROUND,
     };
     const task = createDownloadResumable(url, toUri(segment), options, (progress) => {

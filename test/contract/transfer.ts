@@ -104,10 +104,16 @@ export const transfer: Suite = {
     await expectPartial(rig, 9000);
   },
 
-  'invites no compression, which would shift offsets': async (rig) => {
+  'invites no compression of a range, which would shift offsets': async (rig) => {
     const [head] = await headsOf(rig, { size: 9000, gzip: true });
 
     expect(head.headers).to.include({ 'content-length': '9000' });
+  },
+
+  'decodes a whole file that came compressed': async (rig) => {
+    await request(rig, { size: 9000, gzip: true }, { headers: {} });
+
+    await expectPartial(rig, 9000);
   },
 
   'judges an empty body': async (rig) => {

@@ -29,7 +29,8 @@ export function createDownloadResumable(url, uri, options, onProgress) {
   async function receive(path) {
     const response = await follow(url);
     const totalBytesExpectedToWrite = Number(response.headers['content-length'] ?? -1);
-    const unzips = response.headers['content-encoding'] === 'gzip' && !isAndroid;
+    const leftToCaller = isAndroid && ('Range' in options.headers || 'Accept-Encoding' in options.headers);
+    const unzips = response.headers['content-encoding'] === 'gzip' && !leftToCaller;
     let totalBytesWritten = 0;
     fs.writeFileSync(path, '');
     for await (const chunk of unzips ? response.pipe(createGunzip()) : response) {
