@@ -4,7 +4,6 @@ import { formatBytes } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { Button, goToTab, IconButton, showFailure, type IconName, type Tone } from '@/shared';
 import { space } from '@/theme';
-import { pausedIds } from '../hooks/listing';
 import { useDownloadBooks } from '../hooks/useDownloadBooks';
 import { useFirstTap } from '../hooks/useFirstTap';
 import { downloadsOf } from '../lib';
@@ -22,14 +21,13 @@ interface Offer {
 /** What can be done to the books together, the most useful first. */
 function useOffers(bookIds: readonly string[]): Offer[] {
   const t = useListText();
-  const services = useServices();
-  const downloads = downloadsOf(services);
+  const downloads = downloadsOf(useServices());
   const download = useDownloadBooks();
   const anyActive = useSelector(() => downloads.summary().active > 0);
   const anyPaused = useSelector(() => downloads.summary().paused > 0);
   const size = useSelector(() => {
     const batch = downloads.planBatch(bookIds);
-    const paused = new Set(pausedIds(services));
+    const paused = new Set(downloads.pausedIds());
     return batch.bookIds.some((id) => !paused.has(id)) && formatBytes(batch.bytes).replace(' ', NO_BREAK);
   });
 
@@ -40,7 +38,7 @@ function useOffers(bookIds: readonly string[]): Offer[] {
   }
   if (anyActive) offers.push({ label: t('pauseAll'), icon: 'pause', tone: 'soft', run: downloads.pauseAll });
   if (anyPaused) {
-    const run = () => download(pausedIds(services));
+    const run = () => download(downloads.pausedIds());
     offers.push({ label: t('resumeAll'), icon: 'play', tone: 'solid', run });
   }
   return offers;

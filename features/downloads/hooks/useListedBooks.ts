@@ -2,7 +2,6 @@ import { useSelector } from '@legendapp/state/react';
 import { useMemo, useState } from 'react';
 import { useServices } from '@/lib/services';
 import { downloadsOf } from '../lib';
-import { idsOfOtherGrades } from './listing';
 
 export type Tab = 'all' | 'new';
 
@@ -11,11 +10,10 @@ export const OTHER_GRADES = '';
 
 /** The chosen tab and its rows, in an order that no download changes. */
 export function useListedBooks(gradeId: string | null) {
-  const services = useServices();
-  const downloads = downloadsOf(services);
+  const downloads = downloadsOf(useServices());
   const gradeIds = useSelector(() => downloads.idsOfGrade(gradeId));
   const newIds = useSelector(() => downloads.newIdsOfGrade(gradeId));
-  const otherIds = useSelector(() => idsOfOtherGrades(services, gradeId));
+  const otherIds = useSelector(() => downloads.idsOfOtherGrades(gradeId));
   const [tab, setTab] = useState<Tab>('all');
 
   // A book that has just been updated is no longer new, but keeps its row until the tab is left.
