@@ -17,7 +17,7 @@ export function load<Type extends keyof Bodies>(url: string, type: Type, range?:
 }
 
 /** Android's WebView reads ranges of a `file:` address. iOS's answers with the whole file, which is then kept. */
-export function fileSource({ address, size }: StoredFile): Source {
+export async function fileSource({ address, size }: StoredFile): Promise<Source> {
   const opening = size > 0 ? load(address, 'blob', '0-0') : new Blob();
   if (opening.size === size) return blobSource(opening);
   return {

@@ -1,19 +1,12 @@
-import { cached } from '../worker/disk';
 import { serve, type WasmUrls } from '../worker/serve';
+import type { Disk } from '../worker/disk';
 import { createBridgeSink } from './bridgeSink';
 import { fileSource } from './fileSource';
 
-const READ_AHEAD_BYTES = 512 * 1024;
+const disk: Disk = {
+  openShared: fileSource,
+  open: fileSource,
+  create: async (_folder, name) => createBridgeSink(name),
+};
 
-function start({ data: wasm }: MessageEvent<WasmUrls>): void {
-  serve(
-    {
-      openShared: async (file) => fileSource(file),
-      open: async (file) => cached(fileSource(file), READ_AHEAD_BYTES),
-      create: async (_folder, name) => createBridgeSink(name),
-    },
-    wasm,
-  );
-}
-
-addEventListener('message', start, { once: true });
+addEventListener('message', ({ data }: MessageEvent<WasmUrls>) => serve(disk, data), { once: true });

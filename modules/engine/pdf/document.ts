@@ -5,7 +5,9 @@ import type { Tools } from '../worker/serve';
 import { Trap } from '../worker/trap';
 import { floatAt, heapBytes, withMemory, type Pdfium, type Size } from './pdfium';
 
-const BLOCK_BYTES = 64 * 1024;
+const READ_AHEAD = { blockBytes: 32 * 1024, count: 64 };
+/** To reach a page, PDFium may read a little of every page before it, and does so again when reopened. */
+const SMALL_OBJECTS = { blockBytes: 1024, count: 8192 };
 /** PDFium keeps every object it has read until the document closes, so it is reopened after this much. */
 const RETAINED_BYTES = 24 * 1024 * 1024;
 const FILE_ACCESS_BYTES = 12;
@@ -23,7 +25,7 @@ export class Pdf {
 
   static async open(tools: Tools, file: StoredFile): Promise<Pdf> {
     const [lib, source] = await Promise.all([tools.pdfium(), tools.disk.openShared(file)]);
-    return new Pdf(lib, cached(source, BLOCK_BYTES));
+    return new Pdf(lib, cached(cached(source, READ_AHEAD), SMALL_OBJECTS));
   }
 
   constructor(

@@ -1,5 +1,5 @@
 import { join } from '../pdf/join';
-import { bytesAt, type Disk, type StoredFile } from '../worker/disk';
+import { bytesAt, cached, type Disk, type StoredFile } from '../worker/disk';
 import { FlawError } from '../worker/flaw';
 import { writeFile, type Output } from '../worker/output';
 import type { Tools } from '../worker/serve';
@@ -8,6 +8,7 @@ import { chaptersOf, inNaturalOrder, isChapter, sizeOf, titleOf } from './chapte
 
 /** Joining keeps the chapters beside the book, which can be larger: it packs small objects less tightly. */
 const JOIN_SPACE_FACTOR = 2.5;
+const READ_AHEAD = { blockBytes: 512 * 1024, count: 2 };
 const COMPARE_BYTES = 1024 * 1024;
 
 interface Part {
@@ -20,7 +21,7 @@ async function withArchive<T>(tools: Tools, file: StoredFile, use: (archive: Arc
   const unrar = await tools.unrar();
   const source = await tools.disk.open(file);
   try {
-    return await use(new Archive(unrar, source));
+    return await use(new Archive(unrar, cached(source, READ_AHEAD)));
   } finally {
     source.close?.();
   }

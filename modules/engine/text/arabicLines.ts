@@ -1,6 +1,6 @@
 import { ARABIC_LETTER, inReadingOrder } from './bidi';
-import type { Glyph, TextLayer } from './glyphs';
-import { hasMark, shapesOf, spell, spellLigatures, type Shape } from './shapes';
+import { spell, type Glyph, type TextLayer } from './glyphs';
+import { hasMark, shapesOf, spellLigatures, type Shape } from './shapes';
 
 const WORD_GAP = 0.07;
 const TAB_GAP = 0.3;

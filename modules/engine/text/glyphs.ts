@@ -19,6 +19,8 @@ export interface TextLayer {
   shown(box: Box): Box;
 }
 
+export const spell = (glyphs: Glyph[]) => glyphs.map(({ text }) => text).join('');
+
 const [LINE_END_HYPHEN, TAB, LINE_FEED, SPACE, LAST_CODE] = [2, 9, 10, 32, 0x10ffff];
 const SCRATCH_BYTES = 16;
 
@@ -51,11 +53,13 @@ function readLayer(lib: Pdfium, pageHandle: number, textPage: number, scratch: n
   const isVisible = ({ x, y, width, height }: Box) =>
     x <= page.width && y <= page.height && x + width >= 0 && y + height >= 0;
 
+  // The wrappers around these calls cost more than the calls themselves.
+  const { FPDFText_GetUnicode, FPDFText_GetLooseCharBox } = lib.pdfium.wasmExports as unknown as Pdfium;
   let line: Glyph[] = [];
   const lines = [line];
   for (let index = 0, count = lib.FPDFText_CountChars(textPage); index < count; index++) {
-    const code = lib.FPDFText_GetUnicode(textPage, index);
-    lib.FPDFText_GetLooseCharBox(textPage, index, scratch);
+    const code = FPDFText_GetUnicode(textPage, index);
+    FPDFText_GetLooseCharBox(textPage, index, scratch);
     const glyph = { text: textOf(code), box: readRect(page.x, -page.y), index };
     if (glyph.text && isVisible(glyph.box)) line.push(glyph);
     // PDFium leaves out the break after a hyphen that splits a word.

@@ -1,5 +1,5 @@
 import { ARABIC_LETTER } from './bidi';
-import type { Glyph, TextLayer } from './glyphs';
+import { spell, type Glyph, type TextLayer } from './glyphs';
 
 /** What is drawn as one piece: a letter, a ligature or a vowel mark. Its sides are those of an upright line. */
 export interface Shape {
@@ -18,8 +18,6 @@ const FORM_SPELLINGS = new Set(
     String.fromCharCode(FIRST_FORM + offset).normalize('NFKC'),
   ),
 );
-
-export const spell = (glyphs: Glyph[]) => glyphs.map(({ text }) => text).join('');
 
 export function shapesOf(line: Glyph[], layer: TextLayer): Shape[] {
   const shapes = new Map<string, Shape>();
@@ -48,18 +46,25 @@ export function shapesOf(line: Glyph[], layer: TextLayer): Shape[] {
 export const hasMark = ({ text }: { text: string }) => /\p{M}/u.test(text);
 const isForm = (letters: Glyph[]) => FORM_SPELLINGS.has(spell(letters));
 
+/** No ligature spells these backwards. */
+const IN_ORDER = /^(ل[اأإآ]|الله)$/;
+
 /**
  * PDFium reverses a ligature's letters along with its line ("لا" becomes "ال"), unless the font names it
- * by a presentation form. Where both orders are forms, the page's other ligatures show which has happened.
+ * by a presentation form. Letters that do spell a form could be either, so the page's ligatures vote.
  */
 export function spellLigatures(shapes: Shape[]): void {
   const parts = shapes
     .filter(({ glyphs, text }) => glyphs.length > 1 && ARABIC_LETTER.test(text))
-    .map((shape) => ({ shape, letters: shape.glyphs.filter((glyph) => !hasMark(glyph)) }));
-  const reverses = parts.some(({ letters }) => letters.length > 1 && !isForm(letters));
-  for (const { shape, letters } of parts) {
-    const backwards = [...letters].reverse();
-    const isReversed = !isForm(letters) || (reverses && isForm(backwards));
+    .map((shape) => {
+      const letters = shape.glyphs.filter((glyph) => !hasMark(glyph));
+      return { shape, letters, backwards: [...letters].reverse() };
+    });
+  const votes = parts
+    .filter(({ letters }) => letters.length > 1 && !IN_ORDER.test(spell(letters)))
+    .reduce((sum, { letters, backwards }) => sum + (!isForm(letters) ? 1 : isForm(backwards) ? 0 : -1), 0);
+  for (const { shape, letters, backwards } of parts) {
+    const isReversed = !isForm(letters) || (votes > 0 && !IN_ORDER.test(spell(letters)));
     shape.glyphs = [...(isReversed ? backwards : letters), ...shape.glyphs.filter(hasMark)];
   }
 }

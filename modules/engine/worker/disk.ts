@@ -54,18 +54,24 @@ export function bytesAt(source: Source, at: number, length: number): Uint8Array 
   return bytes;
 }
 
-const CACHE_BYTES = 4 * 1024 * 1024;
-
 /** Serves small reads from recent blocks, for a source whose every read is a trip to another process. */
-export function cached(source: Source, blockBytes: number): Source {
+export function cached(source: Source, { blockBytes, count }: { blockBytes: number; count: number }): Source {
   const blocks = new Map<number, Uint8Array>();
 
+  /** A full cache reuses the memory of the block that has gone unread for longest. */
+  function load(start: number): Uint8Array {
+    const [oldest] = blocks.size < count ? [] : blocks;
+    if (oldest) blocks.delete(oldest[0]);
+    const block = oldest?.[1] ?? new Uint8Array(blockBytes);
+    source.read(block.subarray(0, source.size - start), start);
+    pulse();
+    return block;
+  }
+
   function blockAt(start: number): Uint8Array {
-    const block = blocks.get(start) ?? bytesAt(source, start, blockBytes);
+    const block = blocks.get(start) ?? load(start);
     blocks.delete(start);
     blocks.set(start, block);
-    const [oldest = start] = blocks.keys();
-    if (blocks.size * blockBytes > CACHE_BYTES) blocks.delete(oldest);
     return block;
   }
 
