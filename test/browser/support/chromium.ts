@@ -15,13 +15,14 @@ const QUIET_NETWORK = [
 ];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const onPath = NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
-  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find((path) => existsSync(path));
+  const chosen = process.env.CHROMIUM_PATH;
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const onPath = NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
+  const found = (chosen ? [chosen] : onPath).find((path) => existsSync(path));
   if (found) return found;
   throw new Error(
-    CHROMIUM_PATH
-      ? `CHROMIUM_PATH names ${CHROMIUM_PATH}, which does not exist.`
+    chosen
+      ? `CHROMIUM_PATH names ${chosen}, which does not exist.`
       : 'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to a Chromium or Chrome executable.',
   );
 }

@@ -45,11 +45,12 @@ export function frontCover(page: Layout): void {
     bold: true,
     color: WHITE,
   });
+  const leading = wording.rtl ? 106 : 94;
   [first, rest.join(' ')].forEach((line, index) => {
     page.write(
       line,
       MARGIN,
-      180 + 94 * index,
+      274 + leading * (index - 1),
       page.fitted(line, COLUMN - 30, { size: 80, bold: true, color: WHITE }),
     );
   });
