@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { DownloadPrompt, useReadyBook } from '@/features/downloads';
+import { useCommonText } from '@/lib/i18n';
 import { Badge, Card, Tap, Text } from '@/shared';
 import { space } from '@/theme';
 import type { Note } from '../lib/note';
-import { placeOf } from '../lib/place';
 import { useText } from '../strings';
 import { NoteKind } from './NoteKind';
 import { Thumbnail } from './Thumbnail';
@@ -18,6 +18,8 @@ export const NoteCard = memo(function NoteCard({ note, onOpen }: { note: Note; o
   const t = useText();
   const book = useReadyBook(note.bookId);
   const preview = note.body.slice(0, PREVIEW_CHARACTERS).replace(/\s+/g, ' ');
+  const wordless = note.title === '' && preview === '';
+  const page = useCommonText()('page', { page: note.page });
   const open = () => {
     onOpen?.();
     router.navigate({ pathname: '/note/[noteId]', params: { noteId: note.id } });
@@ -28,9 +30,9 @@ export const NoteCard = memo(function NoteCard({ note, onOpen }: { note: Note; o
       <Tap onPress={open} style={styles.main}>
         <View style={styles.words}>
           <NoteKind note={note} />
-          {note.title !== '' && (
+          {(note.title !== '' || wordless) && (
             <Text variant="book" numberOfLines={2}>
-              {note.title}
+              {note.title || page}
             </Text>
           )}
           {preview !== '' && (
@@ -38,15 +40,12 @@ export const NoteCard = memo(function NoteCard({ note, onOpen }: { note: Note; o
               {preview}
             </Text>
           )}
-          {note.title === '' && preview === '' ? (
-            <Text variant="book" numberOfLines={3}>
-              {placeOf(note.bookTitle, note.page)}
+          <View style={styles.place}>
+            {!wordless && <Badge tone="accent" label={page} />}
+            <Text variant="small" color="muted" numberOfLines={wordless ? 2 : 1} style={styles.book}>
+              {note.bookTitle}
             </Text>
-          ) : (
-            <Text variant="caption" color="accent" numberOfLines={1}>
-              {placeOf(note.bookTitle, note.page)}
-            </Text>
-          )}
+          </View>
           {book && note.page > book.pageCount && (
             <Badge tone="warning" icon="alert-triangle" label={t('orphaned')} />
           )}
@@ -69,5 +68,7 @@ const styles = StyleSheet.create({
   card: { padding: 0, marginBottom: space.md, overflow: 'hidden' },
   main: { flexDirection: 'row', gap: space.md, padding: space.lg },
   words: { flex: 1, gap: space.xs + 2 },
+  place: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  book: { flex: 1 },
   prompt: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });
