@@ -1,4 +1,5 @@
 import { useSelector } from '@legendapp/state/react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatBytes } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
@@ -11,6 +12,12 @@ import { useListText } from '../strings/list';
 
 const NO_BREAK = '\u00A0';
 
+interface BatchProps {
+  bookIds: readonly string[];
+  anyActive: boolean;
+  anyPaused: boolean;
+}
+
 interface Offer {
   label: string;
   icon: IconName;
@@ -19,12 +26,10 @@ interface Offer {
 }
 
 /** What can be done to the books together, the most useful first. */
-function useOffers(bookIds: readonly string[]): Offer[] {
+function useOffers({ bookIds, anyActive, anyPaused }: BatchProps): Offer[] {
   const t = useListText();
   const downloads = downloadsOf(useServices());
   const download = useDownloadBooks();
-  const anyActive = useSelector(() => downloads.summary().active > 0);
-  const anyPaused = useSelector(() => downloads.summary().paused > 0);
   const size = useSelector(() => {
     const batch = downloads.planBatch(bookIds);
     const paused = new Set(downloads.pausedIds());
@@ -45,9 +50,9 @@ function useOffers(bookIds: readonly string[]): Offer[] {
 }
 
 /** One line whatever it offers, so that the rows under it stay where they are. */
-export function BatchButtons({ bookIds }: { bookIds: readonly string[] }) {
+export const BatchButtons = memo(function BatchButtons(props: BatchProps) {
   const t = useListText();
-  const [first, ...others] = useOffers(bookIds);
+  const [first, ...others] = useOffers(props);
   const take = ({ run }: Offer) => void run().catch(showFailure);
   const onPress = useFirstTap(() => (first ? take(first) : goToTab('library')));
   return (
@@ -71,7 +76,7 @@ export function BatchButtons({ bookIds }: { bookIds: readonly string[] }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { commonText } from '@/lib/i18n';
 import { Button, IconButton } from '@/shared';
@@ -12,15 +13,24 @@ const ROOM_FOR_LABEL = 360;
 const discards = (action: Action) => action === 'cancel' || action === 'delete';
 
 /** A book's main button, after Delete when its file is corrupt. */
-export function BookButtons({ view }: { view: BookView }) {
-  const t = useBookText();
-  const act = useBookActions(view);
-  const { width, fontScale } = useWindowDimensions();
-  const { book, state, actions, readable } = view;
+export function BookButtons({ view: { book, state, actions, readable } }: { view: BookView }) {
   const main = actions.find((action) => !discards(action)) ?? 'open';
-  const discard = state === 'corrupt' && actions.find(discards);
+  const discard = state === 'corrupt' ? actions.find(discards) : undefined;
+  return <Buttons book={book} main={main} discard={discard} disabled={main === 'open' && !readable} />;
+}
+
+interface ButtonsProps extends Pick<BookView, 'book'> {
+  main: Action;
+  discard: Action | undefined;
+  disabled: boolean;
+}
+
+const Buttons = memo(function Buttons({ book, main, discard, disabled }: ButtonsProps) {
+  const t = useBookText();
+  const act = useBookActions(book.id);
+  const { width, fontScale } = useWindowDimensions();
   const onPress = useFirstTap(() => act(main));
-  const button = { ...ACTION_LOOKS[main], disabled: main === 'open' && !readable, onPress };
+  const button = { ...ACTION_LOOKS[main], disabled, onPress };
   const name = `${t(main)} ${book.title}`;
 
   return (
@@ -41,4 +51,4 @@ export function BookButtons({ view }: { view: BookView }) {
       )}
     </>
   );
-}
+});

@@ -4,7 +4,6 @@ import type { CatalogBook } from '@/features/catalog';
 import { formatBytes, formatGrade, joinFacts } from '@/lib/i18n';
 import { Text } from '@/shared';
 import { space, themedStyles } from '@/theme';
-import type { BookView } from '../lib';
 
 /** Subject, edition and size, after the grade when that is not the student's own. */
 export const bookFacts = (book: CatalogBook, ownGradeId?: string | null): string =>
@@ -16,13 +15,14 @@ export const bookFacts = (book: CatalogBook, ownGradeId?: string | null): string
   );
 
 interface BookHeadingProps {
-  view: BookView;
+  book: CatalogBook;
+  readable: boolean;
   facts: string;
   children?: ReactNode;
 }
 
 /** A book's name beside a small drawn cover, which is inked in once the book can be read. */
-export function BookHeading({ view: { book, readable }, facts, children }: BookHeadingProps) {
+export function BookHeading({ book, readable, facts, children }: BookHeadingProps) {
   const styles = useStyles();
   // Nearly every Arabic subject begins with the article.
   const [initial = ''] = book.subject.replace(/^ال(?=.)/, '').toUpperCase();

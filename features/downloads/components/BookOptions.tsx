@@ -1,40 +1,33 @@
 import { Group, GroupRow, Sheet } from '@/shared';
 import { ACTION_LOOKS, useBookActions, type Action } from '../hooks/useBookActions';
 import { useBookView } from '../hooks/useBooks';
-import type { BookView } from '../lib';
 import { useBookText } from '../strings/book';
 import { bookFacts } from './BookHeading';
 
 /** A sheet with all that can be done to a book. */
 export function BookOptions({ bookId, onClose }: { bookId: string; onClose(): void }) {
-  const view = useBookView(bookId);
-  if (!view) return null;
-  return (
-    <Sheet title={view.book.title} subtitle={bookFacts(view.book)} onClose={onClose}>
-      <Actions view={view} onChoose={onClose} />
-    </Sheet>
-  );
-}
-
-function Actions({ view, onChoose }: { view: BookView; onChoose(): void }) {
   const t = useBookText();
-  const act = useBookActions(view);
+  const view = useBookView(bookId);
+  const act = useBookActions(bookId);
+  if (!view) return null;
   const actions: Action[] = view.readable ? ['open', ...view.actions] : view.actions;
   return (
-    <Group>
-      {actions.map((action) => (
-        <GroupRow
-          key={action}
-          label={t(action)}
-          icon={ACTION_LOOKS[action].icon}
-          danger={ACTION_LOOKS[action].tone === 'danger'}
-          end={null}
-          onPress={() => {
-            onChoose();
-            act(action);
-          }}
-        />
-      ))}
-    </Group>
+    <Sheet title={view.book.title} subtitle={bookFacts(view.book)} onClose={onClose}>
+      <Group>
+        {actions.map((action) => (
+          <GroupRow
+            key={action}
+            label={t(action)}
+            icon={ACTION_LOOKS[action].icon}
+            danger={ACTION_LOOKS[action].tone === 'danger'}
+            end={null}
+            onPress={() => {
+              onClose();
+              act(action);
+            }}
+          />
+        ))}
+      </Group>
+    </Sheet>
   );
 }

@@ -4,8 +4,8 @@ import { joinFacts } from '@/lib/i18n';
 import { ProgressTrack, Text, useFill } from '@/shared';
 import { size, space, themedStyles } from '@/theme';
 import { useReadyBook } from '../hooks/useBooks';
-import type { BookView, ReadyBook } from '../lib';
-import { bookText } from '../strings/book';
+import type { BookView } from '../lib';
+import { useBookText } from '../strings/book';
 import { causeOf, explain } from '../wording/problem';
 import { amountAndSpeed, nextTry, timeLeft } from '../wording/progress';
 import { BookButtons } from './BookButtons';
@@ -17,14 +17,16 @@ const hasBegun = ({ state, bytesDone }: BookView) =>
   state === 'downloading' ||
   (bytesDone > 0 && state !== 'ready' && state !== 'corrupt' && state !== 'missing');
 
-function factsOf(view: BookView, ready: ReadyBook | undefined): string | undefined {
+function useFacts(view: BookView): string | undefined {
+  const t = useBookText();
+  const ready = useReadyBook(view.book.id);
   if (hasBegun(view)) return amountAndSpeed(view);
-  if (view.state === 'waiting_wifi') return bookText('wifiOnly');
-  if (!view.inCatalog) return bookText('withdrawn');
+  if (view.state === 'waiting_wifi') return t('wifiOnly');
+  if (!view.inCatalog) return t('withdrawn');
   if (!ready) return undefined;
-  if (view.hasUpdate) return bookText('oldEdition', { edition: ready.edition });
+  if (view.hasUpdate) return t('oldEdition', { edition: ready.edition });
   const onCard = ready.pdf.root === 'external';
-  return joinFacts(bookText('pages', { count: ready.pageCount }), onCard && bookText('onCard'));
+  return joinFacts(t('pages', { count: ready.pageCount }), onCard && t('onCard'));
 }
 
 /**
@@ -34,10 +36,10 @@ function factsOf(view: BookView, ready: ReadyBook | undefined): string | undefin
 export function BookStatus({ view, badgeID }: { view: BookView; badgeID?: string }) {
   const styles = useStyles();
   const { book, state, problem, retryAt } = view;
-  const ready = useReadyBook(book.id);
+  const facts = useFacts(view);
   const { ink } = useFill(STATE_LOOKS[state].tone);
   const stuck = (state === 'failed' || state === 'corrupt') && retryAt === null;
-  const detail = problem ? !stuck && causeOf(problem, view) : factsOf(view, ready);
+  const detail = problem ? !stuck && causeOf(problem, view) : facts;
   const remaining = timeLeft(view.secondsLeft);
 
   return (

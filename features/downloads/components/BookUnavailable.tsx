@@ -37,7 +37,7 @@ export function BookUnavailable({ bookId }: { bookId: string }) {
       </View>
       {view && (
         <Card style={styles.card}>
-          <BookHeading view={view} facts={bookFacts(view.book)} />
+          <BookHeading book={view.book} readable={false} facts={bookFacts(view.book)} />
           <BookStatus view={view} />
         </Card>
       )}

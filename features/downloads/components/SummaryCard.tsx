@@ -1,37 +1,48 @@
 import { useSelector } from '@legendapp/state/react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { Card, ProgressTrack, Text } from '@/shared';
 import { space, type ColorName } from '@/theme';
-import { booksOf, downloadsOf } from '../lib';
+import { booksOf, downloadsOf, type QueueSummary } from '../lib';
 import { bookText } from '../strings/book';
 import { useListText } from '../strings/list';
 import { amountAndSpeed, percentOf, queueHeadline, timeLeft } from '../wording/progress';
 import { BatchButtons } from './BatchButtons';
 
+interface SummaryProps {
+  bookIds: readonly string[];
+  summary: QueueSummary;
+}
+
 /** Overall progress while the queue has work, and otherwise how many of the listed books are here. */
-export function SummaryCard({ bookIds }: { bookIds: readonly string[] }) {
-  const { summary } = downloadsOf(useServices());
-  const unfinished = useSelector(() => summary().active + summary().paused > 0);
+export function SummaryCard({ bookIds }: Pick<SummaryProps, 'bookIds'>) {
+  const downloads = downloadsOf(useServices());
+  const summary = useDeferredValue(useSelector(() => downloads.summary()));
+  return <Summary bookIds={bookIds} summary={summary} />;
+}
+
+const Summary = memo(function Summary({ bookIds, summary }: SummaryProps) {
+  const unfinished = summary.active + summary.paused > 0;
   if (bookIds.length === 0 && !unfinished) return null;
   return (
     <Card testID="downloads-summary" style={styles.card}>
-      {unfinished ? <QueueMeter /> : <ShelfMeter bookIds={bookIds} />}
-      <BatchButtons bookIds={bookIds} />
+      {unfinished ? <QueueMeter summary={summary} /> : <ShelfMeter bookIds={bookIds} summary={summary} />}
+      <BatchButtons bookIds={bookIds} anyActive={summary.active > 0} anyPaused={summary.paused > 0} />
     </Card>
   );
-}
+});
 
-function QueueMeter() {
+function QueueMeter({ summary }: Pick<SummaryProps, 'summary'>) {
+  const t = useListText();
   const downloads = downloadsOf(useServices());
-  const summary = useSelector(() => downloads.summary());
   const state = useSelector(() => downloads.queueState());
   const { active, bytesDone, bytesTotal, secondsLeft } = summary;
   return (
     <Meter
       title={queueHeadline(summary, state)}
-      figure={`${percentOf(bytesDone, bytesTotal)}%`}
+      figure={t('percent', { percent: percentOf(bytesDone, bytesTotal) })}
       value={bytesDone / bytesTotal}
       color={active > 0 && state === 'queued' ? 'accent' : 'warning'}
       detail={joinFacts(amountAndSpeed(summary), timeLeft(secondsLeft))}
@@ -39,12 +50,10 @@ function QueueMeter() {
   );
 }
 
-function ShelfMeter({ bookIds }: { bookIds: readonly string[] }) {
+function ShelfMeter({ bookIds, summary: { failed } }: SummaryProps) {
   const t = useListText();
-  const services = useServices();
-  const failed = useSelector(() => downloadsOf(services).summary().failed);
   const listed = new Set(bookIds);
-  const books = booksOf(services);
+  const books = booksOf(useServices());
   const done = useSelector(() => books.allReady().filter(({ bookId }) => listed.has(bookId)).length);
   const complete = done === listed.size;
   return (

@@ -35,12 +35,13 @@ function mayDelete({ book: { title }, inCatalog, state }: BookView) {
 }
 
 /** Carries out an action on a book. One that would lose a sound file or downloaded bytes asks first. */
-export function useBookActions(view: BookView): (action: Action) => void {
+export function useBookActions(bookId: string): (action: Action) => void {
   const downloads = downloadsOf(useServices());
   const downloadBooks = useDownloadBooks();
-  const bookId = view.book.id;
 
   async function act(action: Action): Promise<void> {
+    const view = downloads.view(bookId);
+    if (!view) return;
     switch (action) {
       case 'open':
         return openBook(bookId);
