@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, type TextProps as NativeTextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { directionOf, hasArabic, useIsRtl, withoutIsolates } from '@/lib/i18n';
 import { typeScales, useColors, type ColorName, type TypeRole } from '@/theme';
 
@@ -33,5 +32,7 @@ export function Text({
   const textAlign = align === 'center' ? 'center' : onRight ? 'right' : 'left';
   const type = typeScales[arabic ? 'arabic' : 'latin'][variant];
 
-  return <PaperText {...rest} style={[type, { color: colors[color], textAlign, writingDirection }, style]} />;
+  return (
+    <NativeText {...rest} style={[type, { color: colors[color], textAlign, writingDirection }, style]} />
+  );
 }

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which Arabic's six plural forms need.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { initReactI18next } from 'react-i18next';
 import { isolate } from './direction';
 
 export type Language = 'en' | 'ar';
@@ -17,10 +17,3 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escapeValue: true, escape: (value) => isolate(value, currentLanguage() === 'ar') },
 });
-
-export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
-}
-
-export const useIsRtl = (): boolean => useLanguage() === 'ar';

@@ -5,7 +5,7 @@ import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { i18n } from '@/lib/i18n';
+import { i18n, LanguageContext } from '@/lib/i18n';
 import { useSetting } from '@/lib/settings';
 import { paperTheme, ThemeContext, THEMES, type Theme } from '@/theme';
 import { useSystemLook } from '../hooks/useSystemLook';
@@ -21,12 +21,12 @@ export function Look({ children }: { children: ReactNode }) {
   const systemAppearance = useColorScheme() === 'dark' ? 'night' : 'day';
   const theme = THEMES[appearance === 'system' ? systemAppearance : appearance];
   const themes = useMemo(() => ({ paper: paperTheme(theme), navigation: navigationTheme(theme) }), [theme]);
-  useSystemLook(theme);
 
   const chosenLanguage = useSetting('language');
   const systemLanguage = useLocales()[0].languageCode === 'ar' ? 'ar' : 'en';
   const language = chosenLanguage === 'system' ? systemLanguage : chosenLanguage;
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+  useSystemLook(theme, language);
 
   const direction = language === 'ar' ? 'rtl' : 'ltr';
   const canvas = { flex: 1, backgroundColor: theme.colors.canvas };
@@ -40,7 +40,9 @@ export function Look({ children }: { children: ReactNode }) {
           <ThemeProvider value={themes.navigation}>
             <LocaleProvider direction={direction}>
               <StatusBar style={theme.night ? 'light' : 'dark'} />
-              <View {...directed}>{children}</View>
+              <LanguageContext value={language}>
+                <View {...directed}>{children}</View>
+              </LanguageContext>
             </LocaleProvider>
           </ThemeProvider>
         </PaperProvider>

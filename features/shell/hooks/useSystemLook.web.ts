@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { commonText, useLanguage } from '@/lib/i18n';
+import { commonText, type Language } from '@/lib/i18n';
 import type { Theme } from '@/theme';
 
 /** Carries the chosen look and language to what the browser draws: the tab, scroll bars and pickers. */
-export function useSystemLook({ colors, night }: Theme): void {
-  const language = useLanguage();
+export function useSystemLook({ colors, night }: Theme, language: Language): void {
   useEffect(() => {
     const page = document.documentElement;
     document.title = commonText('appName');
