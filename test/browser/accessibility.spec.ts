@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+import { makePdf } from '@/test/host';
+import { noteRecord } from '@/test/support/noteRecord';
+import { routePaths } from '@/test/support/routePaths';
+import { expect, test } from './support';
+
+async function seriousFaults(page: Page): Promise<string[]> {
+  const { violations } = await page.evaluate(() => globalThis.axe.run({ resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+for (const look of [
+  { language: 'en', appearance: 'day' },
+  { language: 'ar', appearance: 'night' },
+] as const) {
+  test(`axe finds nothing serious on any route: ${look.language}, ${look.appearance}`, async ({
+    app,
+    host,
+    page,
+  }) => {
+    await page.route('https://**', (route) => route.abort());
+    host.publish({ id: 'science', file: makePdf({ pages: 3 }) });
+    host.publish({ id: 'art', isNew: true, file: makePdf({ pages: 1 }) });
+    await app.seed('note', { note: noteRecord(), other: noteRecord({ id: 'other', bookId: 'art' }) });
+    await app.open('/library', { gradeId: '5' });
+    await app.download('science');
+
+    for (const path of routePaths({ bookId: 'science', noteId: 'note', simulationId: 'g6-density' })) {
+      await app.open(path, look);
+      await page.getByRole('button').first().waitFor();
+      await page.evaluate(axe.source);
+      expect.soft(await seriousFaults(page), path).toEqual([]);
+    }
+  });
+}
