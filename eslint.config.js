@@ -1,6 +1,7 @@
 const { readdirSync } = require('node:fs');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const hermesRules = require('./scripts/hermesRules');
 
 /** Each folder and the other folders it may import. */
 const LAYERS = {
@@ -13,6 +14,7 @@ const LAYERS = {
   modules: [],
 };
 const TOOLING = ['dev', 'test', 'bench', 'scripts'];
+const SOURCE = ['index.ts', 'start.tsx', ...Object.keys(LAYERS).map((layer) => `${layer}/**`)];
 
 const layerZones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   target: `./${layer}`,
@@ -40,12 +42,18 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', '**/public', 'android', 'ios', 'dev/android', 'dev/ios']),
   expo,
   {
-    files: ['index.ts', 'start.tsx', ...Object.keys(LAYERS).map((layer) => `${layer}/**`)],
+    files: SOURCE,
     ignores: ['**/*.test.ts'],
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, entryZone] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
+  },
+  {
+    files: SOURCE,
+    // These run in a browser or in the engine's WebView.
+    ignores: ['**/*.{test,web}.*', 'platform/web/**', 'modules/engine/*/**'],
+    rules: hermesRules,
   },
   {
     files: ['{app,features,shared}/**/*.tsx'],
