@@ -21,14 +21,6 @@ function stream(path, bytes) {
   }
 }
 
-/** Android replaces a target, and iOS refuses it. Neither creates folders. */
-function clearTarget(from, to) {
-  refuseIf(!disk.existsSync(from), `Source file at path \`${from}\` does not exist`);
-  refuseIf(!disk.existsSync(dirname(to)), "The destination directory doesn't exist");
-  refuseIf(!isAndroid && disk.existsSync(to), 'An item with the same name already exists.');
-  disk.rmSync(to, { force: true });
-}
-
 const fs = {
   exists: async (path) => disk.existsSync(path),
   isDir: async (path) => disk.existsSync(path) && disk.statSync(path).isDirectory(),
@@ -70,12 +62,11 @@ const fs = {
     stream(to, read(from).subarray(start, end));
     return to;
   },
-  async cp(from, to) {
-    clearTarget(from, to);
-    appendBytes(to, read(from));
-  },
+  /** Android replaces a target, and iOS refuses it. Neither creates folders. */
   async mv(from, to) {
-    clearTarget(from, to);
+    refuseIf(!disk.existsSync(from), `Source file at path \`${from}\` does not exist`);
+    refuseIf(!disk.existsSync(dirname(to)), "The destination directory doesn't exist");
+    refuseIf(!isAndroid && disk.existsSync(to), 'An item with the same name already exists.');
     disk.renameSync(from, to);
   },
 };

@@ -3,13 +3,11 @@ import fs from 'node:fs';
 import { get } from 'node:http';
 import { dirname } from 'node:path';
 import { createGunzip } from 'node:zlib';
-import { appendBytes, isAndroid, pathFromUri, permitted, storage } from './storage';
+import { appendBytes, isAndroid, pathFromUri, storage } from './storage';
 
 export const FileSystemSessionType = { BACKGROUND: 0, FOREGROUND: 1 };
 
 export const getFreeDiskStorageAsync = async () => storage.freeBytes;
-
-export const copyAsync = async ({ from, to }) => fs.cpSync(permitted(from), permitted(to));
 
 /** Every download that was created, newest last. */
 export const tasks = [];
