@@ -112,7 +112,7 @@ describe('a book that does not open', () => {
 
 describe('clean-up', () => {
   test('rehashes the books, says what it will free, and frees it', async () => {
-    const device = await deviceHolding('good', 'rotten');
+    const device = await deviceHolding('good', { id: 'rotten', format: 'rar' });
     device.drives.rot(device.pdfPath('rotten'));
     const report = await device.cleanup.check();
     expect(report).toMatchObject({ checked: 2, corrupt: [{ bookId: 'rotten', problem: 'file_altered' }] });

@@ -23,24 +23,25 @@ export const foldersOf = perApp(({ files, pdf }) => {
     return bytes;
   }
 
+  const writeManifest = (folder: FileRef, manifest: Manifest) =>
+    files.write(inside(folder, FILES.manifest), JSON.stringify(v.parse(ManifestSchema, manifest)));
+
   return {
     remove,
+    writeManifest,
     sizeOf,
     inTurn: <T>(folder: FileRef, task: () => Promise<T>): Promise<T> => turns(keyOf(folder), task),
 
     partialSize: async (place: Place): Promise<number> =>
       (await files.stat(fileOf(place, 'partial')))?.size ?? 0,
 
-    /** Deletes the temporary files, and the whole folder when it holds no book. */
-    async tidy(folder: FileRef): Promise<void> {
-      const hasBook = await files.stat(inside(folder, FILES.pdf));
-      await files.remove(hasBook ? inside(folder, FILES.work) : folder);
-    },
+    /** Deletes the temporary files. */
+    tidy: (folder: FileRef): Promise<void> => files.remove(inside(folder, FILES.work)),
 
     /** Renames a checked PDF into place. The manifest goes first, so a book always says what it is. */
     async putInPlace(checked: FileRef, folder: FileRef, manifest: Manifest): Promise<Copy> {
       const target = inside(folder, FILES.pdf);
-      await files.write(inside(folder, FILES.manifest), JSON.stringify(v.parse(ManifestSchema, manifest)));
+      await writeManifest(folder, manifest);
       await pdf.close(target);
       await files.rename(checked, target);
       const placed = await files.stat(target);
@@ -59,9 +60,10 @@ export const foldersOf = perApp(({ files, pdf }) => {
     async prove(folder: FileRef, manifest: Manifest, options?: WorkOptions): Promise<Copy | null> {
       const file = inside(folder, FILES.pdf);
       const found = await files.stat(file);
-      if (found?.size !== manifest.size || (await files.sha256(file, options)) !== manifest.sha256)
-        return null;
-      return { ...manifest, root: folder.root, modifiedAt: found.modifiedAt };
+      if (found?.size !== manifest.size) return null;
+      const sha256 = await files.sha256(file, options);
+      if (manifest.sha256 !== null && manifest.sha256 !== sha256) return null;
+      return { ...manifest, sha256, root: folder.root, modifiedAt: found.modifiedAt };
     },
   };
 });

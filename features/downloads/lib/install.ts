@@ -26,7 +26,7 @@ async function unpack(services: Services, job: Job, place: Place): Promise<FileR
   return extractor.extract(archive, outDir, { signal: job.signal, onProgress });
 }
 
-async function openAndPlace(services: Services, job: Job, place: Place, pdf: FileRef, sha256: string) {
+async function openAndPlace(services: Services, job: Job, place: Place, pdf: FileRef, sha256: string | null) {
   const pageCount = await services.pdf.countPages(pdf);
   const file = await services.files.stat(pdf);
   if (!file) throw new StorageError('not_found');
@@ -41,9 +41,7 @@ export async function install(services: Services, job: Job, place: Place): Promi
   if (format === 'pdf') return openAndPlace(services, job, place, fileOf(place, 'partial'), sha256);
   return extractionsOf(services)('', async () => {
     try {
-      const pdf = await unpack(services, job, place);
-      const digest = await services.files.sha256(pdf, { signal: job.signal });
-      return await openAndPlace(services, job, place, pdf, digest);
+      return await openAndPlace(services, job, place, await unpack(services, job, place), null);
     } catch (error) {
       job.unpacked = 0;
       await services.files.remove(fileOf(place, 'unpacked'));

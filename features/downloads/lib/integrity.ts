@@ -21,7 +21,7 @@ async function examine(
     // A card without the book's folder is most likely another card.
     return copy.root === 'external' && !(await services.files.stat(folder)) ? 'card_missing' : 'file_missing';
   }
-  if (!rehash && file.size === copy.size && file.modifiedAt === copy.modifiedAt) return copy;
+  if (!rehash && copy.sha256 && file.size === copy.size && file.modifiedAt === copy.modifiedAt) return copy;
   return (await foldersOf(services).prove(folder, copy, options)) ?? 'file_altered';
 }
 
@@ -41,7 +41,8 @@ export function checkCopy(services: Services, place: Place, options: CheckOption
     if (!sound && !(await shelf.probe(copy.root))) return false;
 
     shelf.setLoss(folder, sound ? undefined : finding);
-    if (sound && finding.modifiedAt !== copy.modifiedAt) {
+    if (sound && (!copy.sha256 || finding.modifiedAt !== copy.modifiedAt)) {
+      if (!copy.sha256) await foldersOf(services).writeManifest(folder, finding);
       await shelf.apply(copy.source, { type: 'keep_copy', copy: finding });
     } else if (!sound && finding !== 'card_missing') {
       await shelf.apply(copy.source, { type: 'damage', copy, problem: finding });

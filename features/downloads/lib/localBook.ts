@@ -25,7 +25,8 @@ export const ManifestSchema = v.object({
   source: CatalogBookSchema,
   pageCount: v.pipe(count, v.minValue(1)),
   size: count,
-  sha256: v.string(),
+  /** Null for a moment after unpacking: the archive's checksums vouch for the PDF, so no one waits for this. */
+  sha256: v.nullable(v.string()),
 });
 export type Manifest = v.InferOutput<typeof ManifestSchema>;
 

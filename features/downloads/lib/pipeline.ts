@@ -4,9 +4,10 @@ import { settingsOf } from '@/lib/settings';
 import { fetchFile } from './fetchFile';
 import { foldersOf } from './folders';
 import { findInstalled, install } from './install';
+import { checkCopy } from './integrity';
 import type { Job } from './job';
 import { downloadPlace, type Copy, type LocalBook } from './localBook';
-import { fileOf, folderOf, inside, isAmong, type Place } from './paths';
+import { fileOf, folderOf, inside, type Place } from './paths';
 import { DownloadError, type Problem } from './problems';
 import type { Streak } from './retryPolicy';
 import { shelfOf } from './shelf';
@@ -65,11 +66,11 @@ async function wasReplaced(services: Services, { source, restarts }: LocalBook, 
 async function record(services: Services, place: Place, copy: Copy): Promise<void> {
   const shelf = shelfOf(services);
   // The archive goes first: the manifest already vouches for the book, and a full disk gains room.
-  await services.files.remove(fileOf(place, 'work'));
+  await foldersOf(services).tidy(folderOf(place));
   shelf.setLoss(folderOf(place), undefined);
-  const book = await shelf.apply(place.source, { type: 'install', copy, at: new Date().toISOString() });
-  const cancelled = !isAmong(book.copies.map(folderOf), folderOf(place));
-  if (cancelled) await foldersOf(services).remove(folderOf(place));
+  await shelf.apply(place.source, { type: 'install', copy, at: new Date().toISOString() });
+  // Takes an unpacked PDF's hash for later checks. Failing that, the next scan does.
+  if (!copy.sha256) void checkCopy(services, copy).catch(() => undefined);
 }
 
 /** Takes a started book to ready, or leaves it to begin again. Rejects with whatever stopped it. */

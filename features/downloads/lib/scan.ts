@@ -42,7 +42,7 @@ async function adoptPartial(services: Services, folder: FileRef, source: Catalog
   const { root } = folder;
   const bytesDone = source && !shelf.get(source.id) ? await folders.partialSize({ source, root }) : 0;
   if (source && bytesDone > 0) await shelf.apply(source, { type: 'adopt_partial', root, bytesDone });
-  else await folders.tidy(folder);
+  else await folders.remove(folder);
 }
 
 async function sweep(services: Services, root: StorageRoot): Promise<void> {
@@ -70,7 +70,7 @@ async function sweep(services: Services, root: StorageRoot): Promise<void> {
     if (isNamedBy(downloadFolders)) continue;
     const visit = async () => {
       if (isNamedBy(downloadFolders)) return;
-      if (isNamedBy(heldFolders)) await files.remove(inside(folder, FILES.work));
+      if (isNamedBy(heldFolders)) await folders.tidy(folder);
       else if (await files.stat(inside(folder, FILES.pdf))) await adoptBook(services, folder);
       else await adoptPartial(services, folder, source);
     };

@@ -9,6 +9,7 @@ import {
   blankBook,
   downloadFolders,
   goodCopies,
+  heldFolders,
   LocalBookSchema,
   type Copy,
   type LocalBook,
@@ -59,10 +60,10 @@ export const shelfOf = perApp((services) => {
   function clear(source: CatalogBook, folder: FileRef): Promise<void> {
     const task = async () => {
       const book = table.get(source.id) ?? blankBook(source);
-      if (isAmong(book.trash, folder)) {
-        await folders.remove(folder);
-        await apply(source, { type: 'purged', folder });
-      } else if (!isAmong(downloadFolders(book), folder)) await folders.tidy(folder);
+      const trashed = isAmong(book.trash, folder);
+      if (trashed || !isAmong(heldFolders(book), folder)) await folders.remove(folder);
+      else if (!isAmong(downloadFolders(book), folder)) await folders.tidy(folder);
+      if (trashed) await apply(source, { type: 'purged', folder });
     };
     return clearing(source.id, () => folders.inTurn(folder, task)).catch(() => undefined);
   }
@@ -81,10 +82,7 @@ export const shelfOf = perApp((services) => {
     });
     const trashed = after.trash.filter((folder) => !isAmong(before.trash, folder));
     const abandoned = downloadFolders(before).filter((folder) => !isAmong(downloadFolders(after), folder));
-    // An install has cleared its own temporary files.
-    for (const folder of event.type === 'install' ? trashed : [...trashed, ...abandoned]) {
-      void clear(source, folder);
-    }
+    for (const folder of [...trashed, ...abandoned]) void clear(source, folder);
     publish();
     return after;
   }

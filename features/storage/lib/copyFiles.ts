@@ -13,7 +13,7 @@ async function copyVerified(
   { files }: Services,
   from: FileRef,
   target: Place,
-  { signal, onProgress, sha256 }: WorkOptions & { sha256?: string },
+  { signal, onProgress, sha256 }: WorkOptions & { sha256?: string | null },
 ): Promise<FileRef> {
   const copy = fileOf(target, 'draft');
   const original = await files.stat(from);
@@ -44,19 +44,13 @@ export async function copyBook(services: Services, original: Copy, to: StorageRo
     const checked = await copyVerified(services, fileOf(original, 'pdf'), target, { ...options, sha256 });
     const copy = await folders.putInPlace(checked, folder, original);
     shelf.setLoss(folder, undefined);
-    let recorded = false;
-    try {
-      const { copies } = await shelf.apply(copy.source, { type: 'keep_copy', copy });
-      recorded = copies.some(({ root }) => root === to);
-    } finally {
-      // The book was deleted meanwhile, or its record could not be written.
-      if (!recorded) await folders.remove(folder);
-    }
+    await shelf.apply(copy.source, { type: 'keep_copy', copy });
   }
 
   try {
     await folders.inTurn(folderOf(original), () => folders.inTurn(folder, copyAll));
   } finally {
+    // Also deletes a copy that was not recorded, as when the book was deleted meanwhile.
     await shelf.clear(target.source, folder);
   }
 }

@@ -35,11 +35,17 @@ export function createMove(services: Services, plan: MovePlan) {
     const bookId = original.source.id;
     const present = copyOn(to, bookId);
     if (present && (await checkCopy(services, present, { ...options, rehash: true }))) return;
-    await copyBook(services, original, to, options).catch(async (error: unknown) => {
-      if (shelf.get(bookId)?.copies.length === 0) return;
-      const rehash = error instanceof MoveError;
-      throw (await checkCopy(services, original, { rehash })) ? error : new MoveError('damaged_book');
-    });
+    try {
+      // This also gives a book that was unpacked a moment ago its hash.
+      const checked = (await checkCopy(services, original)) && copyOn(from, bookId);
+      if (!checked) throw new MoveError('damaged_book');
+      await copyBook(services, checked, to, options);
+    } catch (error) {
+      const deletedMeanwhile = shelf.get(bookId)?.copies.length === 0;
+      if (deletedMeanwhile) return;
+      const damaged = error instanceof MoveError && !(await checkCopy(services, original, { rehash: true }));
+      throw damaged ? new MoveError('damaged_book') : error;
+    }
   }
 
   /** Gives up the copy on the other volume, but only while the one on `root` is seen to be sound. */
