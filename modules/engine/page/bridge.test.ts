@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fromBase64, toBase64 } from './bridge';
 
 test('bytes cross the bridge as standard base64', () => {

@@ -12,11 +12,11 @@ export async function loadPdfium(url: string): Promise<Pdfium> {
 }
 
 /** Lends memory in PDFium's heap, for the arguments and results that it takes by pointer. */
-export function withMemory<T>({ pdfium }: Pdfium, bytes: number, use: (pointer: number) => T): T {
+export function withMemory<T>({ pdfium }: Pdfium, bytes: number, work: (pointer: number) => T): T {
   const pointer = pdfium.wasmExports.malloc(bytes);
   if (!pointer) throw new Error('PDFium is out of memory');
   try {
-    return use(pointer);
+    return work(pointer);
   } finally {
     pdfium.wasmExports.free(pointer);
   }

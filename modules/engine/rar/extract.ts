@@ -17,11 +17,11 @@ interface Part {
   file: Output;
 }
 
-async function withArchive<T>(tools: Tools, file: StoredFile, use: (archive: Archive) => T | Promise<T>) {
+async function withArchive<T>(tools: Tools, file: StoredFile, work: (archive: Archive) => T | Promise<T>) {
   const unrar = await tools.unrar();
   const source = await tools.disk.open(file);
   try {
-    return await use(new Archive(unrar, cached(source, READ_AHEAD)));
+    return await work(new Archive(unrar, cached(source, READ_AHEAD)));
   } finally {
     source.close?.();
   }

@@ -30,7 +30,8 @@ const createCalls = (tools: Tools, { withPdf }: ReturnType<typeof createShelf>) 
   countPages: (file: EngineFile) => countPages(tools, file),
   pageSize: (file: EngineFile, page: number) => withPdf(file, (pdf) => pdf.sizeOf(page)),
   layout: (file: EngineFile) => withPdf(file, layoutOf),
-  texts: (file: EngineFile, first: number, count: number) => texts((use) => withPdf(file, use), first, count),
+  texts: (file: EngineFile, first: number, count: number) =>
+    texts((work) => withPdf(file, work), first, count),
   pageText: (file: EngineFile, page: number) => withPdf(file, (pdf) => pageText(pdf, page)),
   render: (file: EngineFile, picture: Picture) => withPdf(file, (pdf) => render(pdf, picture)),
   cover: (file: EngineFile, width: number) => withPdf(file, (pdf) => cover(pdf, width)),
