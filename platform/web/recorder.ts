@@ -42,7 +42,7 @@ function capture(
   return {
     isInterrupted: () =>
       recorder.state === 'inactive' ||
-      stream.getAudioTracks().some(({ muted, readyState }) => muted || readyState === 'ended'),
+      stream.getAudioTracks().some(({ readyState }) => readyState === 'ended'),
     async stop() {
       recorder.stop();
       await stopped;

@@ -8,7 +8,7 @@ import { Icon, toast } from '@/shared';
 import { radius, size, themedStyles } from '@/theme';
 import { useText } from '../strings';
 
-/** The teacher's face, which can be dragged anywhere between the timer and the Reader's tools. */
+/** The teacher's face, which can be dragged anywhere between the timer and the Reader's capsule. */
 export function CameraBubble({ ref }: { ref: Ref<View> }) {
   const t = useText();
   const styles = useStyles();

@@ -25,13 +25,16 @@ export function ReviewSheet({ take }: { take: FinishedTake }) {
       .finally(() => setBusy(false));
   };
 
-  const save = oneAtATime(() => takes.keep(take).then(() => toast(t('saved'))));
+  const keep = () => takes.keep(take).then(() => toast(t('saved')));
+  const save = oneAtATime(keep);
+  // On a full disk the user must be able to get past the sheet to free some space.
+  const close = oneAtATime(() => keep().finally(() => takes.withdraw(take)));
   const share = oneAtATime(() => services.sharer.shareFile(take.file, `${take.title} ${take.book.title}`));
   const discard = oneAtATime(async () => {
     const confirmed = await ask({
       title: t('discardTitle'),
       message: t('discardMessage'),
-      choices: [{ answer: 'discard', label: common('discard'), tone: 'danger' }],
+      choices: [{ answer: 'discard', label: t('discard'), tone: 'danger' }],
     });
     if (confirmed) await takes.discard(take);
   });
@@ -41,13 +44,7 @@ export function ReviewSheet({ take }: { take: FinishedTake }) {
       <Button icon="check" label={t('saveToNotes')} onPress={save} />
       <View style={styles.pair}>
         <Button icon="share-2" tone="card" label={common('share')} onPress={share} style={styles.half} />
-        <Button
-          icon="trash-2"
-          tone="danger"
-          label={common('discard')}
-          onPress={discard}
-          style={styles.half}
-        />
+        <Button icon="trash-2" tone="danger" label={t('discard')} onPress={discard} style={styles.half} />
       </View>
     </>
   );
@@ -60,7 +57,7 @@ export function ReviewSheet({ take }: { take: FinishedTake }) {
         common('page', { page: take.page }),
         take.book.title,
       )}
-      onClose={save}
+      onClose={close}
       footer={buttons}
     >
       <Player file={take.file} picture={take.picture} hasVideo={take.hasVideo} />

@@ -239,6 +239,19 @@ describe('the launch after a kill', () => {
     expectNothingLeft(app);
   });
 
+  test('offers again a recording that was put off', async () => {
+    const device = newDevice();
+    app = launch(device);
+    const take = await app.recordAndStop(90);
+    app.takes.withdraw(take);
+    expect(app.takes.offered()).toBeUndefined();
+
+    app = launch(device);
+    await app.takes.recover();
+
+    expect(app.takes.offered()).toEqual(take);
+  });
+
   test('offers what had been streamed, timed by its last write', async () => {
     const device = newDevice();
     const killed = launch(device);

@@ -47,6 +47,7 @@ export function createTakes(
   const offered$ = observablePrimitive<readonly FinishedTake[]>([]);
 
   const offer = (take: FinishedTake) => offered$.set([...offered$.peek(), take]);
+  const withdraw = (take: Take) => offered$.set(offered$.peek().filter(({ id }) => id !== take.id));
 
   async function moveFiles(take: Take, from: typeof draftFiles, to: typeof draftFiles): Promise<void> {
     for (const part of ['file', 'picture'] as const) {
@@ -58,7 +59,7 @@ export function createTakes(
   async function discard(take: Take): Promise<void> {
     await files.remove(folderOf(take));
     await table.remove(take.id);
-    offered$.set(offered$.peek().filter(({ id }) => id !== take.id));
+    withdraw(take);
   }
 
   async function keep(take: Take & { durationSec: number }): Promise<void> {
@@ -79,7 +80,7 @@ export function createTakes(
     const written = await files.stat(file);
     if (!written || written.size < SMALLEST_PLAYABLE_BYTES) return discard(take).then(() => null);
     const seconds = measuredSec ?? (written.modifiedAt - take.startedAt) / 1000;
-    const durationSec = Math.min(LIMIT_SEC, Math.max(1, Math.round(seconds)));
+    const durationSec = Math.min(LIMIT_SEC, Math.max(1, Math.floor(seconds)));
     // On a full disk the record stays as it was, and the next launch goes by the file's date.
     await table.put(take.id, { ...take, durationSec }).catch(console.warn);
     return { ...take, durationSec, file, picture: (await files.stat(picture)) && picture };
@@ -112,6 +113,8 @@ export function createTakes(
     setPicture: (take: Take, png: Uint8Array) => files.write(draftFiles(take).picture, png),
     finish,
     offer,
+    /** Puts an offer off until the next launch. */
+    withdraw,
     /** The take that waits for the user's choice. Tracked by Legend State. */
     offered: (): FinishedTake | undefined => offered$.get()[0],
     keep,
