@@ -24,7 +24,7 @@ export function useInk(bookId: string, page: number) {
   }, [ink, page, tool, nib]);
 
   return {
-    ...useSaving(ink, page),
+    ...useSaving(bookId, page),
     pencilCase,
     /** Null while no tool is in hand. */
     finger,

@@ -16,7 +16,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: space.sm,
+    rowGap: space.sm,
+    columnGap: space.xs,
     pointerEvents: 'box-none',
   },
 });

@@ -1,41 +1,49 @@
+import { StyleSheet } from 'react-native';
 import type { ReadyBook } from '@/features/downloads';
 import { useInkedPages } from '@/features/ink';
 import { useNoteCounts } from '@/features/notes';
 import { Button } from '@/shared';
+import { space } from '@/theme';
 import { useText } from '../strings';
-import type { SheetName } from './Sheets';
 
-interface FlagsProps {
+interface FlagProps {
   book: ReadyBook;
-  page: number;
-  onOpen(sheet: SheetName): void;
+  onPress(): void;
 }
 
-/** Points to the page's notes, and to ink whose pages a new edition dropped. */
-export function Flags({ book, page, onOpen }: FlagsProps) {
+/** Shows on a page that has notes. */
+export function NotesFlag({ book, page, onPress }: FlagProps & { page: number }) {
   const t = useText();
-  const count = useNoteCounts(book.bookId).get(page) ?? 0;
-  const orphaned = useInkedPages(book.bookId).some((inked) => inked > book.pageCount);
+  const count = useNoteCounts(book.bookId).get(page);
+  if (!count) return null;
   return (
-    <>
-      {orphaned && (
-        <Button
-          compact
-          tone="warning"
-          icon="alert-triangle"
-          label={t('orphanedMarks')}
-          onPress={() => onOpen('myPages')}
-        />
-      )}
-      {count > 0 && (
-        <Button
-          compact
-          tone="accent"
-          icon="file-text"
-          label={t('notes', { count })}
-          onPress={() => onOpen('notes')}
-        />
-      )}
-    </>
+    <Button
+      compact
+      tone="accent"
+      icon="file-text"
+      label={String(count)}
+      aria-label={t('notes', { count })}
+      onPress={onPress}
+      style={styles.tight}
+    />
   );
 }
+
+/** Shows while the book has ink on pages that a new edition dropped. */
+export function OrphansFlag({ book, onPress }: FlagProps) {
+  const t = useText();
+  const orphaned = useInkedPages(book.bookId).some((page) => page > book.pageCount);
+  if (!orphaned) return null;
+  return (
+    <Button
+      compact
+      tone="warning"
+      icon="alert-triangle"
+      label={t('orphanedMarks')}
+      onPress={onPress}
+      style={styles.tight}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tight: { gap: space.xs, paddingHorizontal: space.md } });

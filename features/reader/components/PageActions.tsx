@@ -2,7 +2,6 @@ import { useState } from 'react';
 import type { ReadyBook } from '@/features/downloads';
 import { ToolButton } from '@/features/ink';
 import { notesOf } from '@/features/notes';
-import { useLinkedSimulations } from '@/features/simulations';
 import { useCommonText } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { Icon, showFailure, Spinner, toast } from '@/shared';
@@ -31,7 +30,6 @@ export function PageActions({
   const t = useText();
   const common = useCommonText();
   const notes = notesOf(useServices());
-  const simulations = useLinkedSimulations(book, page);
   const [snapping, setSnapping] = useState(false);
 
   function addSnapshot() {
@@ -56,14 +54,12 @@ export function PageActions({
       {book.ttsEnabled && (
         <ToolButton icon={<Icon name="volume-2" />} label={t('readAloud')} onPress={onReadAloud} />
       )}
-      {simulations.length > 0 && (
-        <ToolButton
-          icon={<Icon name="activity" />}
-          label={common('simulations')}
-          disabled={recording}
-          onPress={() => onOpen('simulations')}
-        />
-      )}
+      <ToolButton
+        icon={<Icon name="aperture" />}
+        label={common('simulations')}
+        disabled={recording}
+        onPress={() => onOpen('simulations')}
+      />
     </>
   );
 }

@@ -17,7 +17,7 @@ import { useScenery } from '../hooks/useScenery';
 import { flowOf, sectionAt } from '../lib/pages';
 import { Capsule } from './Capsule';
 import { Dock } from './Dock';
-import { Flags } from './Flags';
+import { NotesFlag, OrphansFlag } from './Flags';
 import { Stage } from './page/Stage';
 import { PageActions } from './PageActions';
 import { PageFailure } from './PageFailure';
@@ -46,7 +46,7 @@ export function Reader({ book, onRetry }: { book: ReadyBook; onRetry(): void }) 
   function toggleTools() {
     ink.pencilCase.take(null);
     setToolsOpen(!toolsOpen);
-    setBarHidden(false);
+    if (toolsOpen) setBarHidden(false);
   }
 
   return (
@@ -76,11 +76,12 @@ export function Reader({ book, onRetry }: { book: ReadyBook; onRetry(): void }) 
           onSearch={() => setSheet('search')}
           onContents={() => setSheet('contents')}
         >
-          <Flags book={book} page={page} onOpen={setSheet} />
+          <NotesFlag book={book} page={page} onPress={() => setSheet('notes')} />
         </TopBar>
       )}
 
       <Dock onLayout={scenery.onDockLayout}>
+        {!toolsOpen && !aloud.active && <OrphansFlag book={book} onPress={() => setSheet('myPages')} />}
         {toolsOpen && !aloud.active && (
           <Tray ink={ink}>
             <PageActions

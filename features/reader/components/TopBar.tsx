@@ -13,7 +13,7 @@ interface TopBarProps {
   camera: Camera;
   onSearch(): void;
   onContents(): void;
-  /** Buttons that float under the bar. */
+  /** Shown after the title. */
   children: ReactNode;
 }
 
@@ -22,54 +22,50 @@ export function TopBar({ title, section, camera, onSearch, onContents, children 
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { scene, resting, centre, toggleZoom } = camera;
-  const sides = { paddingHorizontal: scene.frame.x };
+  const clear = { paddingHorizontal: scene.frame.x, paddingTop: top, height: top + TOP_BAR_HEIGHT };
   const percent = `${Math.round(resting.scale * 100)}%`;
 
   return (
-    <View style={styles.top}>
-      <View style={[styles.bar, sides, { paddingTop: top, height: top + TOP_BAR_HEIGHT }]}>
-        <BackArrow />
-        <View style={styles.titles}>
-          <Text variant="book" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {title}
+    <View style={[styles.bar, clear]}>
+      <BackArrow />
+      <View style={styles.titles}>
+        <Text variant="book" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {title}
+        </Text>
+        {!!section && (
+          <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {section}
           </Text>
-          {!!section && (
-            <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {section}
-            </Text>
-          )}
-        </View>
-        {resting.scale > 1 ? (
-          <Button
-            compact
-            tone="accent"
-            label={percent}
-            aria-label={`${t('zoomOut')}, ${percent}`}
-            onPress={() => toggleZoom(centre)}
-            style={styles.zoom}
-          />
-        ) : (
-          <IconButton icon="zoom-in" label={t('zoomIn')} onPress={() => toggleZoom(centre)} />
         )}
-        <IconButton icon="search" label={t('search')} onPress={onSearch} />
-        <IconButton icon="list" mirrored label={t('contents')} onPress={onContents} />
       </View>
-      <View style={[styles.under, sides]}>{children}</View>
+      {children}
+      {resting.scale > 1 ? (
+        <Button
+          compact
+          tone="accent"
+          label={percent}
+          aria-label={`${t('zoomOut')}, ${percent}`}
+          onPress={() => toggleZoom(centre)}
+          style={styles.zoom}
+        />
+      ) : (
+        <IconButton icon="zoom-in" label={t('zoomIn')} onPress={() => toggleZoom(centre)} />
+      )}
+      <IconButton icon="search" label={t('search')} onPress={onSearch} />
+      <IconButton icon="list" mirrored label={t('contents')} onPress={onContents} />
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  top: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'box-none' },
-  bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.canvas },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.canvas,
+  },
   titles: { flex: 1, paddingHorizontal: space.sm },
   zoom: { paddingHorizontal: space.sm },
-  under: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: space.sm,
-    paddingTop: space.xs,
-    pointerEvents: 'box-none',
-  },
 }));

@@ -35,7 +35,7 @@ export function usePicture(wanted: Wanted, onError: (error: unknown) => void): P
   const identity = JSON.stringify(wanted);
   useEffect(() => {
     const request = new AbortController();
-    void render(request.signal);
+    render(request.signal);
     return () => request.abort();
   }, [identity]);
 
