@@ -50,6 +50,8 @@ export class Archive extends Extractor {
       for (const member of fileHeaders) {
         if (members.push(member) > MAX_MEMBERS) throw new FlawError('archive_too_many_members');
       }
+      // UnRAR skips over a member that is cut off, and takes that for the archive's end.
+      if (this.position > this.source.size) throw new FlawError('archive_damaged');
       return members;
     });
   }

@@ -71,6 +71,7 @@ export const extractor: Suite<EngineRig> = {
       empty: 'not_an_archive',
       'no-pdf.rar': 'archive_no_pdf',
       'cut.rar': 'archive_damaged',
+      'cut-early.rar': 'archive_damaged',
       'flipped.rar': 'archive_damaged',
       'password.rar': 'archive_password',
       'header-password.rar': 'archive_password',

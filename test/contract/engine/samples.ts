@@ -82,6 +82,8 @@ export const samples = {
   'cut-chapter.rar': () => makeRar(5, { '1.pdf': plain(), '2.pdf': samples['cut.pdf']() }),
   'no-pdf.rar': () => makeRar(5, { 'book.doc': plain(), '._book.pdf': plain() }),
   'cut.rar': () => makeRar(5, { 'book.pdf': plain() }).subarray(0, -200),
+  'cut-early.rar': () =>
+    makeRar(5, { '1.pdf': plain(), 'song.mp3': Buffer.alloc(9000), '2.pdf': plain() }).subarray(0, 6000),
   'flipped.rar': () => makeRar(5, { 'book.pdf': plain() }).fill(0xff, 300, 301),
   'password.rar': () => withHeader(MEMBER_HEADER, (header) => (header[FLAGS] |= 0x04)),
   'header-password.rar': () => withHeader(MAIN_HEADER, (header) => (header[FLAGS] |= 0x80)),
