@@ -82,13 +82,16 @@ export const fold = (text: string): string => text.replace(PIECES, foldPiece).to
 /** Turns spans of `fold(text)` into the spans of `text` they came from, with whole letters and their marks. */
 export function unfold(text: string, spans: readonly Span[]): Span[] {
   const origins: number[] = [];
+  const reach = spans.reduce((most, { end }) => Math.max(most, end), 0);
   let next = 0;
   for (const { 0: piece, 1: breakInWord, index } of text.matchAll(PIECES)) {
+    if (origins.length > reach) break;
     while (next < index) origins.push(next++);
     for (let left = foldPiece(piece, breakInWord).length; left > 0; left--) origins.push(index);
     next += piece.length;
   }
-  while (next <= text.length) origins.push(next++);
+  do origins.push(next++);
+  while (origins.length <= reach);
 
   return spans.map(({ start, end }) => {
     let after = end;

@@ -6,7 +6,7 @@ import type { PageText } from './services';
 export const joinLines = (text: string): string =>
   mendWords(text)
     .replace(/[\0-\x08\x0E-\x1F]/g, '')
-    .replace(/\s+/g, ' ');
+    .replace(/\s{2,}|\n/g, ' ');
 
 function around(boxes: readonly Rect[]): Rect {
   return boxes.reduce((a, b) => {

@@ -2,6 +2,7 @@ import { useSelector } from '@legendapp/state/react';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { catalogOf } from '@/features/catalog';
+import { percentOf } from '@/features/downloads';
 import { joinFacts } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { Badge, openBook, Tap, Text } from '@/shared';
@@ -27,15 +28,11 @@ export const BookTile = memo(function BookTile({ book, width }: { book: ShelfBoo
           {joinFacts(subject, edition)}
         </Text>
       </View>
-      <View style={styles.corners}>
+      <View style={styles.corner}>
         {!ready && <Badge tone="warning" icon="alert-circle" label={t('missing')} />}
         {ready && isOutdated && <Badge tone="accent" icon="arrow-up-circle" label={t('newEdition')} />}
         {ready?.lastReadAt && (
-          <Badge
-            tone="card"
-            label={t('percent', { percent: Math.floor((100 * ready.lastPage) / ready.pageCount) })}
-            style={styles.progress}
-          />
+          <Badge tone="card" label={t('percent', { percent: percentOf(ready.lastPage, ready.pageCount) })} />
         )}
       </View>
     </Tap>
@@ -45,6 +42,13 @@ export const BookTile = memo(function BookTile({ book, width }: { book: ShelfBoo
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.md },
   words: { gap: 2, paddingHorizontal: 2, paddingVertical: space.sm },
-  corners: { position: 'absolute', top: 0, width: '100%', aspectRatio: 3 / 4, padding: space.sm },
-  progress: { alignSelf: 'flex-end', marginTop: 'auto' },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    aspectRatio: 3 / 4,
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    padding: space.sm,
+  },
 });

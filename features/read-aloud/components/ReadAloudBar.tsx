@@ -27,7 +27,7 @@ export function ReadAloudBar({ aloud }: { aloud: ReadAloud }) {
           <Button
             compact
             tone="card"
-            icon="square"
+            icon="stop-circle"
             label={t('stop')}
             onPress={aloud.stop}
             style={styles.main}

@@ -11,8 +11,8 @@ export interface Highlight {
 const LINE_PULL = 6;
 /** A drag further than this from any word selects nothing. */
 const REACH = 0.15;
-/** Strokes are probed at this spacing, which is finer than the narrowest word. */
-const STEP = 0.002;
+/** Strokes are probed at this spacing, about the width of a narrow letter. */
+const STEP = 0.006;
 /** A stroke that only brushes this share of a word's start or end leaves the word out. */
 const EDGE = 0.2;
 
@@ -78,7 +78,8 @@ export function highlightedWords(
       const closest = Math.min(...touched.map(({ box }) => offCentre(box)));
       for (const { word, box } of touched) {
         const isOnLine = offCentre(box) <= Math.max(closest + box.height / 4, reach - box.height / 2);
-        if (isOnLine && gap(x, box.x + box.width * EDGE, box.width * (1 - 2 * EDGE)) === 0) marked.add(word);
+        const isOver = gap(x, box.x + box.width * EDGE, box.width * (1 - 2 * EDGE)) <= STEP / 2;
+        if (isOnLine && isOver) marked.add(word);
       }
     }
   }

@@ -16,7 +16,7 @@ interface BookSearchProps {
 export function BookSearchSheet({ onClose, ...search }: BookSearchProps & { onClose(): void }) {
   const t = useText();
   return (
-    <Sheet title={t('searchBook')} scroll={false} onClose={onClose}>
+    <Sheet title={t('searchBook')} subtitle={search.book.title} scroll={false} onClose={onClose}>
       <BookSearch {...search} />
     </Sheet>
   );
@@ -41,6 +41,7 @@ function BookSearch({ book, find = '', onPick }: BookSearchProps) {
       <SearchResults
         books={books}
         query={query}
+        namesBooks={false}
         padding={styles.padding}
         onPick={(_, place) => onPick(place)}
       />

@@ -9,22 +9,26 @@ import { snippetOf } from '../lib/matches';
 interface HitCardProps {
   hit: Hit;
   query: string;
+  namesBook: boolean;
   onPress(): void;
 }
 
-export function HitCard({ hit: { book, page, text }, query, onPress }: HitCardProps) {
+export function HitCard({ hit: { book, page, text }, query, namesBook, onPress }: HitCardProps) {
   const common = useCommonText();
   const styles = useStyles();
   const { before, match, after } = useMemo(() => snippetOf(text, query), [text, query]);
+  const place = common('page', { page });
   return (
     <TapCard testID="search-hit" onPress={onPress} style={styles.card}>
       <View style={styles.heading}>
         <Text variant="book" numberOfLines={1} style={styles.title}>
-          {book.title}
+          {namesBook ? book.title : place}
         </Text>
-        <Text variant="caption" color="muted">
-          {common('page', { page })}
-        </Text>
+        {namesBook && (
+          <Text variant="caption" color="muted">
+            {place}
+          </Text>
+        )}
       </View>
       <Text variant="small" color="muted" align="natural" numberOfLines={3} plain={before + match + after}>
         {before}

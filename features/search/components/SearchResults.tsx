@@ -21,6 +21,8 @@ interface SearchResultsProps {
   /** A new array starts the search again. */
   books: readonly ReadyBook[];
   query: string;
+  /** False where a heading names the one book already. */
+  namesBooks?: boolean;
   /** Set while another screen is on top. */
   paused?: boolean;
   padding: ViewStyle;
@@ -31,7 +33,8 @@ interface SearchResultsProps {
 const CHIPS_FROM = 8;
 
 /** The pages of some books on which a query occurs. */
-export function SearchResults({ books, query, paused = false, padding, onPick }: SearchResultsProps) {
+export function SearchResults(props: SearchResultsProps) {
+  const { books, query, namesBooks = true, paused = false, padding, onPick } = props;
   const t = useText();
   const { result, retry } = useBookSearch(books, query.trim(), paused);
   const [only, setOnly] = useState<{ query: string; bookId: string | null } | null>(null);
@@ -79,6 +82,7 @@ export function SearchResults({ books, query, paused = false, padding, onPick }:
         <HitCard
           hit={item}
           query={find}
+          namesBook={namesBooks}
           onPress={() => {
             Keyboard.dismiss();
             onPick(item.book.bookId, { page: item.page, find });

@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     ...Platform.select({ native: { direction: 'ltr' } }),
   },
-  mark: { position: 'absolute', borderRadius: 2, opacity: 0.3, backgroundColor: THEMES.day.colors.accent },
-  faint: { opacity: 0.16 },
+  mark: { position: 'absolute', borderRadius: 2, opacity: 0.34, backgroundColor: THEMES.day.colors.accent },
+  faint: { opacity: 0.14 },
 });

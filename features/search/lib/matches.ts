@@ -11,8 +11,8 @@ export function spellingsOf(query: string): string[] {
   return typed ? [typed, ...hyphens.map(({ index }) => typed.slice(0, index) + typed.slice(index + 1))] : [];
 }
 
-/** Every place where a query occurs in a text, in order. */
-export function findMatches(text: string, query: string): Span[] {
+/** The places where a query occurs in a text, in order. */
+export function findMatches(text: string, query: string, limit = Infinity): Span[] {
   const folded = fold(text);
   const spans: Span[] = [];
   for (const spelling of spellingsOf(query)) {
@@ -20,7 +20,7 @@ export function findMatches(text: string, query: string): Span[] {
       spans.push({ start: at, end: at + spelling.length });
     }
   }
-  return unfold(text, spans).sort((a, b) => a.start - b.start);
+  return unfold(text, spans.sort((a, b) => a.start - b.start).slice(0, limit));
 }
 
 /** Characters of context. Little comes first, so that the match stays in view on a narrow screen. */
@@ -30,7 +30,7 @@ const AFTER = 160;
 /** The first match in a page's text, with the whole words around it. */
 export function snippetOf(text: string, query: string): { before: string; match: string; after: string } {
   const page = joinLines(text).trim();
-  const [{ start, end } = { start: 0, end: 0 }] = findMatches(page, query);
+  const [{ start, end } = { start: 0, end: 0 }] = findMatches(page, query, 1);
   const before = page.slice(Math.max(0, start - BEFORE), start);
   const after = page.slice(end, end + AFTER);
   return {
