@@ -1,9 +1,10 @@
-import { requireNativeModule } from 'expo-modules-core';
+import native from 'expo-speech/build/ExponentSpeech';
 import { Platform } from 'react-native';
 import { createSpeech } from '@/platform/speech';
 
 // expo-speech's own JavaScript runs; only the native module beneath it is replaced.
-const native = requireNativeModule('ExpoSpeech');
+jest.mock('expo-speech/build/ExponentSpeech', () => ({}));
+
 const listeners = new Map();
 const install = (...languages) =>
   native.getVoices.mockResolvedValue(languages.map((language) => ({ language })));
