@@ -1,5 +1,5 @@
 import { memo, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '@/lib/i18n';
 import { Badge, Card, Icon, Tap } from '@/shared';
 import { radius, space } from '@/theme';
@@ -27,30 +27,30 @@ const BookCard = memo(function BookCard({ view, ...props }: RowProps & { view: B
   const { book, readable, hasUpdate } = view;
   return (
     <Card testID={`book-${book.id}`} style={styles.card}>
-      <OptionsButton book={book} readable={readable} hasUpdate={hasUpdate} {...props} />
+      <Top book={book} readable={readable} hasUpdate={hasUpdate} {...props} />
       <BookStatus view={view} badgeID={`state-${book.id}`} />
     </Card>
   );
 });
 
-type OptionsButtonProps = RowProps & Pick<BookView, 'book' | 'readable' | 'hasUpdate'>;
+type TopProps = RowProps & Pick<BookView, 'book' | 'readable' | 'hasUpdate'>;
 
-const OptionsButton = memo(function OptionsButton(props: OptionsButtonProps) {
-  const { book, readable, hasUpdate, gradeId, onOptions } = props;
+/** The book's name, under a button of the same size that opens its options. */
+const Top = memo(function Top({ book, readable, hasUpdate, gradeId, onOptions }: TopProps) {
   const t = useBookText();
-  const facts = bookFacts(book, gradeId);
-  const isNew = book.isNew || hasUpdate;
   return (
-    <Tap
-      aria-label={joinFacts(t('options', { title: book.title }), facts, isNew && t('new'))}
-      onPress={() => onOptions(book.id)}
-      style={styles.heading}
-    >
-      <BookHeading book={book} readable={readable} facts={facts}>
-        {isNew && <Badge label={t('new')} tone="solid" style={styles.centred} />}
-        <Icon name="more-vertical" color="muted" />
+    <View style={styles.top}>
+      <BookHeading book={book} readable={readable} facts={bookFacts(book, gradeId)}>
+        {(book.isNew || hasUpdate) && <Badge label={t('new')} tone="solid" style={styles.centred} />}
       </BookHeading>
-    </Tap>
+      <Tap
+        aria-label={t('options', { title: book.title })}
+        onPress={() => onOptions(book.id)}
+        style={styles.options}
+      >
+        <Icon name="more-vertical" color="muted" />
+      </Tap>
+    </View>
   );
 });
 
@@ -62,6 +62,19 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
     paddingHorizontal: space.md,
   },
-  heading: { marginHorizontal: -space.md, padding: space.md, borderRadius: radius.card },
+  top: {
+    marginHorizontal: -space.md,
+    paddingVertical: space.md,
+    paddingStart: space.md,
+    paddingEnd: space.xxl + space.sm,
+  },
+  options: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    padding: space.md,
+    borderRadius: radius.card,
+  },
   centred: { alignSelf: 'center' },
 });
