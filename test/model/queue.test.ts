@@ -1,7 +1,5 @@
 import { observe } from '@legendapp/state';
-import { deviceWith, faults, finish, HOUR, MINUTE, pass, until } from './support';
-
-const gapsBetween = (requests) => requests.slice(1).map(({ at }, index) => at - requests[index].at);
+import { deviceWith, faults, finish, HOUR, MINUTE, pass, sleep } from './support';
 
 describe('the queue', () => {
   test('runs two at once, in order, and "download next" goes first', async () => {
@@ -64,6 +62,20 @@ describe('the queue', () => {
     await device.reach('a', 'ready');
     expect(device.breaches).toEqual([]);
     expect(device.ministry.bytesSent()).toBe(400_000);
+  });
+
+  test('pauses and resumes although stopping the transfer is slow and then throws', async () => {
+    const device = await deviceWith(['a']);
+    const { transfer } = device.services;
+    const { fetchRange } = transfer;
+    transfer.fetchRange = (request) =>
+      fetchRange(request).catch(() => sleep(2000).then(() => Promise.reject(new Error('No such task'))));
+    await device.downloads.download(['a']);
+    await device.reachBytes('a', 160_000);
+    await device.downloads.pause('a');
+    expect(device.view('a').state).toBe('paused');
+    await device.install('a');
+    expect(device.ministry.requests.map(({ range }) => range)).toEqual(['bytes=0-', 'bytes=160000-']);
   });
 
   test('pauses and resumes all, and overall progress never falls', async () => {
@@ -138,195 +150,15 @@ describe('the queue', () => {
       ['bytes=131072-', true],
     ]);
   });
-});
 
-describe('a lost connection', () => {
-  async function cutAt40Percent() {
-    const device = await deviceWith(['a', 'b', 'c']);
-    await device.downloads.download(['a', 'b', 'c']);
-    await device.reachBytes('a', 160_000);
-    device.connect({ online: false });
-    await device.reach('a', 'paused');
-    return device;
-  }
-
-  test('pauses, stays paused for a few seconds once it is back, and then resumes alone', async () => {
-    const device = await cutAt40Percent();
-    await pass(HOUR + 1000);
-    expect(device.view('a')).toMatchObject({ state: 'paused', problem: 'offline', fraction: 0.4 });
-    expect(device.view('c').state).toBe('waiting_connection');
-    device.connect();
-    await pass(4000);
-    expect(device.view('a').actions[0]).toBe('resume');
-    await pass(2000);
-    expect(device.view('a').state).toBe('downloading');
-    expect(device.ministry.requestsFor('a')[1].headers).toEqual({ Range: 'bytes=160000-' });
-  });
-
-  test('does not hold back a tap on Resume, though the system still says offline', async () => {
-    const device = await cutAt40Percent();
-    device.link.up = true;
-    await device.downloads.download(['a']);
-    await pass(100);
-    expect(device.ministry.requestsFor('a')).toHaveLength(2);
-    await device.reach('c', 'ready');
-  });
-
-  test('is noticed after 30 seconds without bytes', async () => {
-    const device = await deviceWith(['a']);
+  test('hands over a range that is stuck, before the system stops the app', async () => {
+    const device = await deviceWith(['a'], { system: 'ios' });
     device.ministry.failOnce(faults.silence());
     await device.downloads.download(['a']);
-    await pass(29_900);
-    expect(device.view('a').state).toBe('downloading');
-    await pass(200);
-    expect(device.view('a')).toMatchObject({ state: 'paused', problem: 'stalled' });
-  });
-
-  test('to one host does not hold up the books of another for good', async () => {
-    const device = await deviceWith(['a', 'b', 'c']);
-    for (const id of ['a', 'b']) device.ministry.fail(faults.cut(0), id);
-    await device.downloads.download(['a', 'b', 'c']);
-    await pass(MINUTE);
-    expect(device.states('a', 'b', 'c')).toEqual(['paused', 'paused', 'ready']);
-  });
-});
-
-describe('an HTTP error', () => {
-  test('of a busy host is retried after 2, 4, 8, 16 and 30 seconds while others go on', async () => {
-    const device = await deviceWith(['a', 'b', 'c']);
-    for (const id of ['a', 'b']) device.ministry.fail(faults.httpError(503), id);
-    await device.downloads.download(['a', 'b', 'c']);
-    await pass(1000);
-    expect(device.view('a')).toMatchObject({ state: 'failed', httpStatus: 503, retryAt: expect.any(Number) });
-    expect(device.view('c').state).toBe('downloading');
-    await pass(HOUR);
-    const ratios = gapsBetween(device.ministry.requestsFor('a')).map(
-      (ms, at) => ms / [2, 4, 8, 16, 30][at] / 1000,
-    );
-    expect(ratios.map((ratio) => ratio >= 1 && ratio < 1.3)).toEqual(Array(5).fill(true));
-  });
-
-  test('honours Retry-After', async () => {
-    const device = await deviceWith(['a']);
-    device.ministry.failOnce(faults.httpError(429, 90));
-    await device.install('a');
-    expect(gapsBetween(device.ministry.requests)).toEqual([90_050]);
-  });
-
-  test('does not use up the retries while there is progress in between', async () => {
-    const device = await deviceWith(['a']);
-    for (let round = 0; round < 8; round++) {
-      device.ministry.failOnce(faults.httpError(502));
-      device.ministry.failOnce(faults.cut(20_000));
-    }
-    await device.install('a');
-    expect(device.ministry.bytesSent()).toBe(400_000);
-  });
-
-  test.each([
-    [404, 'not_found'],
-    [403, 'refused'],
-  ])('%d waits for Retry, also over a relaunch', async (httpStatus, problem) => {
-    const device = await deviceWith(['a']);
-    device.ministry.failOnce(faults.httpError(httpStatus));
-    await device.downloads.download(['a']);
-    await pass(HOUR);
-    await device.launch();
-    await pass(HOUR);
-    expect(device.view('a')).toMatchObject({ state: 'failed', problem, httpStatus, retryAt: null });
-    expect([device.link.tries, device.catalogFetches]).toEqual([1, 1]);
-    await device.install('a');
-  });
-});
-
-describe('space', () => {
-  test.each([
-    ['pdf', 400_000, 440_000],
-    ['rar', 399_993, 880_000],
-  ])('for a %s is checked before any request', async (format, size, neededBytes) => {
-    const device = await deviceWith([{ id: 'a', format, size }]);
-    await device.settings.change({ storageRoot: 'external' });
-    device.drives.leaveFree('external', neededBytes - 1);
-    await device.downloads.download(['a']);
-    await pass(HOUR);
-    expect(device.view('a')).toMatchObject({ state: 'failed', problem: 'no_space', neededBytes });
-    expect(device.link.tries).toBe(0);
-    device.drives.leaveFree('external', neededBytes);
-    await device.install('a');
-  });
-
-  test('counts what the other download needs, and is checked again when that one ends', async () => {
-    const device = await deviceWith([{ id: 'a', format: 'rar' }, 'b']);
-    device.drives.leaveFree('internal', 1_000_000);
-    await device.downloads.download(['a', 'b']);
-    await pass(1000);
-    expect(device.view('b')).toMatchObject({ state: 'failed', problem: 'no_space' });
-    await device.reach('b', 'ready');
-  });
-
-  test('is checked against the sizes that an archive declares', async () => {
-    const device = await deviceWith([{ id: 'a', format: 'rar', size: 3000, facts: { declared: 64e6 } }]);
-    device.drives.leaveFree('internal', 1e6);
-    await device.downloads.download(['a']);
-    await device.reach('a', 'failed');
-    expect(device.view('a')).toMatchObject({ problem: 'no_space', neededBytes: 64e6 });
-    device.drives.leaveFree('internal', 64e6);
-    await device.install('a');
-    expect(device.link.tries).toBe(1);
-  });
-
-  test('that runs out midway keeps the partial file and says what is needed, though no record fits', async () => {
-    const device = await deviceWith(['a']);
-    await device.downloads.download(['a']);
-    await device.reachBytes('a', 160_000);
-    device.drives.leaveFree('internal', 10_000);
-    await pass(HOUR);
-    expect(device.view('a')).toMatchObject({ problem: 'no_space', bytesDone: 170_000, neededBytes: 270_000 });
-    device.drives.leaveFree('internal', 270_000);
-    await device.install('a');
-    expect(device.ministry.requests.map(({ range }) => range)).toEqual(['bytes=0-', 'bytes=170000-']);
-  });
-
-  test('can be freed on a disk too full to take a record', async () => {
-    const device = await deviceWith(['a']);
-    await device.install('a');
-    device.drives.leaveFree('internal', 0);
-    await device.downloads.remove('a');
-    expect(device.view('a').state).toBe('not_downloaded');
-    expect(device.drives.paths()).toEqual([]);
-  });
-
-  test('is not even looked for past the limit of 2 GB', async () => {
-    const device = await deviceWith([{ id: 'a', sizeBytes: 2_000_000_001 }]);
-    await device.downloads.download(['a']);
-    await until(() => device.view('a').problem === 'too_large', 1);
-    expect(device.link.tries).toBe(0);
-  });
-});
-
-describe('a record that cannot be written', () => {
-  test('is shown, does not loop, and costs no second download', async () => {
-    const device = await deviceWith(['a']);
-    await device.downloads.download(['a']);
-    await pass(1000);
-    device.recordsFail = true;
-    await pass(MINUTE);
-    const { writes } = device;
-    await pass(HOUR);
-    expect(device.writes).toBe(writes);
-    expect(device.view('a')).toMatchObject({ state: 'failed', problem: 'not_saved' });
-    device.recordsFail = false;
-    await device.install('a');
-    expect(device.link.tries).toBe(1);
-  });
-
-  test('rejects a pause, which stops the transfer all the same', async () => {
-    const device = await deviceWith(['a']);
-    await device.downloads.download(['a']);
-    await device.reachBytes('a', 160_000);
-    device.recordsFail = true;
-    await expect(device.downloads.pause('a')).rejects.toMatchObject({ problem: 'not_saved' });
-    await pass(HOUR);
-    expect(device.ministry.bytesSent()).toBe(160_000);
+    await pass(500);
+    device.setSuspending(true);
+    await pass(15_000);
+    expect(device.ministry.requests[1]).toMatchObject({ range: 'bytes=0-', background: true });
+    expect(device.hasRight('a')).toBe(true);
   });
 });

@@ -18,7 +18,7 @@ const CASES = [
   ['no Content-Length', faults.noContentLength(), 'ready'],
   ['a redirect to another HTTPS host', answeredBy('https://cdn.example/a'), 'ready'],
   ['a redirect down to HTTP', answeredBy('http://cdn.example/a'), 'failed insecure_redirect'],
-  ['gzip', faults.gzip(), 'ready'],
+  ['gzip', faults.gzip(), { web: 'paused offline', android: 'ready', ios: 'ready' }],
   ['an overlong body', faults.overlongBody(), 'ready'],
   ['another file of the same size', faults.replaced(mockPdf(SIZE, 'other')), 'corrupt hash_mismatch'],
   ['another file of another size', faults.replaced(mockPdf(SIZE + 9, 'other')), 'failed file_changed'],
@@ -49,7 +49,8 @@ describe.each(SYSTEMS)('resuming on %s', (system) => {
     expect(device.strays()).toEqual([]);
   });
 
-  test.each(CASES)('meets %s for good and ends without a loop', async (_name, fault, ending) => {
+  test.each(CASES)('meets %s for good and ends without a loop', async (_name, fault, endings) => {
+    const ending = endings[system] ?? endings;
     const device = await pausedMidway(system);
     device.ministry.fail(fault);
     await device.downloads.download(['a']);
@@ -105,6 +106,13 @@ describe.each(SYSTEMS)('resuming on %s', (system) => {
       expect(device.hasRight('a')).toBe(true);
       expect(device.ministry.bytesSent() - sent).toBe(extra ? SIZE : 0);
     }
+  });
+
+  test('fetches a fresh book from a host that compresses everything', async () => {
+    const device = await deviceWith(['a'], { system });
+    device.ministry.fail(faults.gzip());
+    await device.install('a');
+    expect(device.hasRight('a')).toBe(true);
   });
 
   test('does not fetch a damaged file twice when it came in one go', async () => {

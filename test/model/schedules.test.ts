@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createDevice, faults, finish, HOUR, pass, seeded, SYSTEMS } from './support';
 
 const BOOKS = [
@@ -232,9 +232,8 @@ async function play({ system, timing, installed, steps }) {
 }
 
 test('1,000 schedules of taps, faults, full disks, ejects and kills keep every promise', async () => {
-  const { MODEL_SEED = 2027, MODEL_RUNS = 1000 } = process.env;
   await fc.assert(fc.asyncProperty(anySchedule, play), {
-    seed: Number(MODEL_SEED),
-    numRuns: Number(MODEL_RUNS),
+    seed: Number(process.env.MODEL_SEED ?? 2027),
+    numRuns: Number(process.env.MODEL_RUNS ?? 1000),
   });
 }, 600_000);

@@ -38,7 +38,7 @@ export interface BookView {
   actions: BookAction[];
 }
 
-export interface Circumstances {
+interface Circumstances {
   record: LocalBook | undefined;
   listed: CatalogBook | undefined;
   progress: Progress | undefined;

@@ -10,8 +10,8 @@ import { goesOnAlone, MAX_TRANSFERS } from './schedule';
 import { shelfOf } from './shelf';
 import { transition } from './transition';
 
-/** Records written between two frames. */
-const SLICE = 10;
+/** A long batch lets the screen draw this often. */
+const SLICE_MS = 3;
 
 /** What the student can ask for. Each command rejects when a record cannot be written. */
 export function createCommands(services: Services) {
@@ -23,8 +23,12 @@ export function createCommands(services: Services) {
   /** Commands take effect in the order they were given, however many books each names. */
   function forEachOf<T>(list: () => readonly T[], act: (item: T, index: number) => Promise<unknown>) {
     const actOnAll = async () => {
+      let restedAt = Date.now();
       for (const [index, item] of list().entries()) {
-        if (index > 0 && index % SLICE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+        if (Date.now() - restedAt >= SLICE_MS) {
+          await new Promise((resolve) => setTimeout(resolve, 0));
+          restedAt = Date.now();
+        }
         await act(item, index);
       }
     };

@@ -13,7 +13,7 @@ const HAND_OVER_MS = 10_000;
 /** After this many botched ranges, the whole file is asked for instead. */
 const RANGE_TRIES = 2;
 
-export interface Fetched {
+interface Fetched {
   sha256?: string;
   /** All of it came in this run, from one version of the file, so fetching it again would change nothing. */
   clean: boolean;
@@ -109,7 +109,10 @@ export async function fetchFile(
 ): Promise<Fetched> {
   const size = place.source.sizeBytes;
   const shaky = job.bytesDone > 0 || streak.wastedBytes > 0;
-  let distrustRanges = (streak.tries.bad_range ?? 0) >= RANGE_TRIES;
+  const { bad_range: botched = 0, offline: unanswered = 0 } = streak.tries;
+  // A browser reports a compressed range as a network error. With nothing to lose, it asks without one.
+  const nothingToLose = services.transfer.streams && job.bytesDone === 0;
+  let distrustRanges = botched >= RANGE_TRIES || (nothingToLose && unanswered > 0);
   let best = distrustRanges ? 0 : job.bytesDone;
   let bytesPerSecond = 0;
   let fetched: Fetched = { clean: false };

@@ -1,7 +1,7 @@
 const TICK_MS = 250;
 const SPEED_TICKS = 16;
 
-export type Phase = 'downloading' | 'checking' | 'extracting';
+type Phase = 'downloading' | 'checking' | 'extracting';
 
 export interface Progress {
   phase: Phase;
@@ -12,7 +12,7 @@ export interface Progress {
 }
 
 /** `command`: the student's command changes the record. `requeue`: the book goes back to wait its turn. */
-export type Interruption = 'command' | 'requeue' | 'offline';
+type Interruption = 'command' | 'requeue' | 'offline';
 
 /** One run of one book: its live progress, published a few times a second, and the way to stop it. */
 export class Job {

@@ -5,7 +5,7 @@ const STEADY_SECONDS = 4;
 /** A cut loses the range in flight. After one, ranges shrink to a second or this share of the file. */
 const SHAKY_SHARE = 1 / 600;
 
-export interface RangeNeed {
+interface RangeNeed {
   /** The partial file's size on disk. */
   offset: number;
   size: number;

@@ -37,7 +37,7 @@ export interface Streak {
   wastedBytes: number;
 }
 
-export interface Attempt {
+interface Attempt {
   error: DownloadError;
   bytesDone: number;
   bytesReceived: number;
@@ -45,7 +45,7 @@ export interface Attempt {
   online: boolean;
 }
 
-export interface RetryPlan {
+interface RetryPlan {
   problem: Problem;
   streak: Streak;
   /** Null when the book waits for a tap or a new connection. */

@@ -6,7 +6,7 @@ export const MAX_TRANSFERS = 2;
 /** After this many failed connections a book lets the others go first: its own host may be down. */
 const PATIENCE = 3;
 
-export interface Candidate {
+interface Candidate {
   book: Pick<LocalBook, 'state' | 'error' | 'order'>;
   setback: Setback | undefined;
   /** The student has just asked for it. */

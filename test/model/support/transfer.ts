@@ -70,10 +70,13 @@ export function memoryTransfer(device, files): Transfer {
   async function stream(request: RangeRequest) {
     const { head, isCut, receive } = await exchange(request);
     if (isCut && head.opening.length < OPENING_BYTES) throw new TransferError('network');
+    // Chromium refuses a compressed answer to a Range request.
+    if (request.headers.Range && head.headers['content-encoding']) throw new TransferError('network');
     const verdict = request.judge(head);
     if (verdict.action === 'discard') return {};
     await receive(await openPartial(request, verdict));
-    return { sha256: sha256Of(read(request.partial)) };
+    const partial = read(request.partial);
+    return partial.length === request.maxSize ? { sha256: sha256Of(partial) } : {};
   }
 
   async function fetchSegment(request: RangeRequest) {
