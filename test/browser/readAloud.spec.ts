@@ -55,7 +55,7 @@ test('dragged words are read sentence by sentence, until the page turns or the R
   const voice = await installVoice(page);
   await openStory({ app, host, reader });
   await reader.press('Read aloud');
-  await expect(page.getByText('Drag over the text you want to hear.')).toBeVisible();
+  await expect(page.getByText('Drag over text to select it.')).toBeVisible();
   await reader.drag(onLine(2, 115), onLine(4, 120));
   await expect(page.getByText('3 sentences selected')).toBeVisible();
 

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { catalogOf } from '@/features/catalog';
 import { percentOf } from '@/features/downloads';
-import { joinFacts } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { Badge, openBook, Tap, Text } from '@/shared';
 import { radius, space } from '@/theme';
@@ -24,9 +23,17 @@ export const BookTile = memo(function BookTile({ book, width }: { book: ShelfBoo
         <Text variant="book" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
-          {joinFacts(subject, edition)}
-        </Text>
+        <View style={styles.facts}>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.subject}>
+            {subject}
+          </Text>
+          <Text variant="caption" color="muted" aria-hidden>
+            ·
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.edition}>
+            {edition}
+          </Text>
+        </View>
       </View>
       <View style={styles.corner}>
         {!ready && <Badge tone="warning" icon="alert-circle" label={t('missing')} />}
@@ -42,6 +49,9 @@ export const BookTile = memo(function BookTile({ book, width }: { book: ShelfBoo
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.md },
   words: { gap: 2, paddingHorizontal: 2, paddingVertical: space.sm },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  subject: { flexShrink: 1 },
+  edition: { maxWidth: '50%' },
   corner: {
     position: 'absolute',
     top: 0,

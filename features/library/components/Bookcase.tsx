@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SearchResults } from '@/features/search';
 import { Banner, Button, EmptyState, openBook, SearchBox, useContentFrame } from '@/shared';
 import { size, space } from '@/theme';
-import { filterShelf, lastRead, type ShelfBook } from '../lib/shelf';
+import { lastRead, type ShelfBook } from '../lib/shelf';
 import { useText } from '../strings';
 import { ContinueCard } from './ContinueCard';
 import { InsideToggle } from './InsideToggle';
@@ -46,7 +46,8 @@ export function Bookcase({ shelf }: { shelf: readonly ShelfBook[] }) {
         <SearchResults books={books} query={query} paused={!isFocused} padding={padding} onPick={openBook} />
       ) : (
         <Shelf
-          books={filterShelf(shelf, query)}
+          shelf={shelf}
+          query={query}
           header={resumed && <ContinueCard book={resumed} />}
           empty={noMatch}
         />

@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useContentFrame } from '@/shared';
 import { size, space } from '@/theme';
-import type { ShelfBook } from '../lib/shelf';
+import { filterShelf, type ShelfBook } from '../lib/shelf';
 import { BookTile } from './BookTile';
 
 interface ShelfProps {
-  books: readonly ShelfBook[];
+  shelf: readonly ShelfBook[];
+  query: string;
   header: ReactElement | null;
   empty: ReactElement;
 }
@@ -15,7 +16,8 @@ interface ShelfProps {
 const COLUMN_WIDTH = 180;
 const GAP = space.lg;
 
-export function Shelf({ books, header, empty }: ShelfProps) {
+export function Shelf({ shelf, query, header, empty }: ShelfProps) {
+  const books = filterShelf(shelf, query);
   const { width, padding } = useContentFrame(size.grid);
   const columns = Math.max(2, Math.floor(width / COLUMN_WIDTH));
   const tileWidth = (width - GAP * (columns - 1)) / columns;
@@ -23,9 +25,12 @@ export function Shelf({ books, header, empty }: ShelfProps) {
   const rows = Array.from({ length: Math.ceil(books.length / columns) }, (_, row) =>
     books.slice(row * columns, (row + 1) * columns),
   );
+  const list = useRef<FlashListRef<ShelfBook[]>>(null);
+  useEffect(() => list.current?.scrollToTop(), [query]);
 
   return (
     <FlashList
+      ref={list}
       data={rows}
       renderItem={({ item }) => (
         <View style={styles.row}>

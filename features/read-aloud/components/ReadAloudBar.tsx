@@ -19,7 +19,12 @@ export function ReadAloudBar({ aloud }: { aloud: ReadAloud }) {
 
   return (
     <View role="toolbar" aria-label={t('readAloud')} style={styles.bar}>
-      <Text variant="small" color="onSolid" role={problem ? 'alert' : undefined} style={styles.status}>
+      <Text
+        variant="small"
+        color="onSolid"
+        role={problem ? 'alert' : undefined}
+        style={[styles.status, problem && styles.problem]}
+      >
         {status()}
       </Text>
       <View style={styles.actions}>
@@ -62,7 +67,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.sheet + 6,
     backgroundColor: colors.solid,
   },
-  status: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingHorizontal: space.md },
+  status: { flexGrow: 1, flexShrink: 1, flexBasis: 90, paddingStart: space.md, paddingEnd: space.sm },
+  problem: { flexBasis: '100%', paddingVertical: space.sm },
   actions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
   main: { flexShrink: 1 },
 }));

@@ -9,7 +9,7 @@ import { MAX_HITS, type Hit } from '../lib/findings';
 import { useText } from '../strings';
 import { BookChips } from './BookChips';
 import { HitCard } from './HitCard';
-import { SearchNotices } from './SearchNotices';
+import { FailedNotice, IndexingNotice, TextlessNotice } from './SearchNotices';
 
 /** A page to open, and the phrase to mark on it. */
 export interface Place {
@@ -47,12 +47,14 @@ export function SearchResults(props: SearchResultsProps) {
   useEffect(() => list.current?.scrollToTop(), [result?.query]);
 
   if (!result) return null;
-  const { hits, stage, capped, query: find } = result;
-  const isSearchable = result.textless.length < books.length;
+  const { hits, stage, capped, failed, textless, query: find } = result;
+  const scans = textless.length > 0 ? <TextlessNotice books={textless} /> : null;
 
   const header = (
     <View style={styles.header}>
-      <SearchNotices result={result} onRetry={retry} />
+      {stage === 'indexing' && <IndexingNotice progress={result.progress} />}
+      {failed.length > 0 && <FailedNotice books={failed} onRetry={retry} />}
+      {hits.length === 0 && scans}
       {hits.length >= CHIPS_FROM && (
         <BookChips hits={hits} chosen={chosen} onChoose={(bookId) => setOnly({ query: find, bookId })} />
       )}
@@ -90,7 +92,8 @@ export function SearchResults(props: SearchResultsProps) {
         />
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={isSearchable ? empty : null}
+      ListEmptyComponent={textless.length < books.length ? empty : null}
+      ListFooterComponent={hits.length > 0 ? scans : null}
       contentContainerStyle={padding}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
