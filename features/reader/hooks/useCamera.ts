@@ -9,14 +9,15 @@ import {
 import type { Point } from '@/lib/geometry';
 import { motion } from '@/theme';
 import { confine, magnify, NO_ZOOM, placePage, type Scene, type Zoom } from '../lib/zoom';
+import { useLagging } from './useLagging';
 import { useResting } from './useResting';
 
 export const GLIDE = { duration: motion.slide, easing: Easing.out(Easing.cubic) };
 const CLOSE_UP = 2.5;
-/** A view that has been still this long is drawn afresh, */
+/** A view that has been still this long is drawn afresh. */
 const REST_MS = 80;
-/** and after this long its sharp ink is ready to be shown. */
-const REDRAWN_MS = 240;
+/** Skia does not say when it has drawn, so sharp ink gets this long before it is shown. */
+const REDRAW_MS = 160;
 
 /** The one transform that the page and all its layers follow. Gestures move it on the UI thread. */
 export function useCamera(scene: Scene) {
@@ -26,8 +27,8 @@ export function useCamera(scene: Scene) {
   const position = useSharedValue(page);
   /** The page that `position` is at or on its way to. */
   const heading = useSharedValue(page);
-  const resting = confine(scene, useResting(zoom, NO_ZOOM, REST_MS));
-  const redrawn = confine(scene, useResting(zoom, NO_ZOOM, REDRAWN_MS));
+  const resting = useResting(zoom, NO_ZOOM, REST_MS);
+  const redrawn = confine(scene, useLagging(resting, REDRAW_MS) ?? NO_ZOOM);
 
   useLayoutEffect(() => {
     if (heading.get() !== page) position.set(page);
@@ -55,7 +56,7 @@ export function useCamera(scene: Scene) {
     zoom,
     position,
     heading,
-    resting,
+    resting: confine(scene, resting),
     /** Where the page lies on the screen. */
     box: useDerivedValue(() => placePage(scene, zoom.get())),
     /** True while a magnified page is still, and has been drawn for where it lies. */

@@ -5,6 +5,7 @@ import type { ReadyBook } from '@/features/downloads';
 import { WetInk, type Finger, type Nib } from '@/features/ink';
 import { Spinner } from '@/shared';
 import type { Camera } from '../../hooks/useCamera';
+import { useLagging } from '../../hooks/useLagging';
 import type { Layout } from '../../hooks/useLayout';
 import { useMarkGesture } from '../../hooks/useMarkGesture';
 import { useMouseAndKeys } from '../../hooks/useMouseAndKeys';
@@ -15,6 +16,9 @@ import { placePage } from '../../lib/zoom';
 import { CloseUp } from './CloseUp';
 import { Leaf } from './Leaf';
 import { PageView } from './PageView';
+
+const NEIGHBOURS_AFTER_MS = 80;
+const SPINNER_AFTER_MS = 400;
 
 interface StageProps {
   ref: RefObject<View | null>;
@@ -42,9 +46,12 @@ export function Stage({ ref, book, layout, scenery, camera, finger, nib, childre
   const move = useMoveGesture(camera, { ...paging, marking: finger !== null, onTap: events.onTap });
   useMouseAndKeys(ref, camera, paging);
 
-  // After a jump, the neighbours wait until the open page has been drawn.
+  // New neighbours wait until the open page is on the screen, so that they never delay it.
   const [lastShown, setLastShown] = useState(-Infinity);
   const arrived = Math.abs(lastShown - open.page) <= 2;
+  const anchor = useLagging(arrived ? open.page : null, NEIGHBOURS_AFTER_MS);
+  const pages = new Set([open.page, ...(anchor ? withNeighbours(anchor, pageCount) : [])]);
+  const slow = useLagging(!arrived, SPINNER_AFTER_MS) && !arrived;
 
   function leafOf(page: number) {
     const scene = sceneOf(page);
@@ -72,9 +79,9 @@ export function Stage({ ref, book, layout, scenery, camera, finger, nib, childre
     <GestureDetector gesture={Gesture.Simultaneous(mark.gesture, move)}>
       <View collapsable={false} style={styles.stage} onLayout={onScreenLayout}>
         <View ref={ref} collapsable={false} style={styles.pages}>
-          {(arrived ? withNeighbours(open.page, pageCount) : [open.page]).map(leafOf)}
+          {[...pages].sort((a, b) => a - b).map(leafOf)}
           {nib && <WetInk nib={nib} trail={mark.trail} page={camera.box} />}
-          {!arrived && <Spinner color="edge" />}
+          {slow && <Spinner color="edge" />}
         </View>
       </View>
     </GestureDetector>
