@@ -11,9 +11,8 @@ export function DownloadPrompt({ bookId }: { bookId: string }) {
   const t = useBookText();
   const view = useBookView(bookId);
   if (view?.readable) return null;
-  if (view && view.state !== 'not_downloaded') return <BookStatus view={view} />;
   return (
-    <View style={styles.prompt}>
+<View>    <View style={styles.prompt}>
       <Icon name="cloud-off" size={18} color="muted" />
       <View style={styles.words}>
         <Text variant="label" color="muted">
@@ -25,8 +24,7 @@ export function DownloadPrompt({ bookId }: { bookId: string }) {
           </Text>
         )}
       </View>
-      {view && <BookButtons view={view} />}
-    </View>
+{view?.state === 'not_downloaded' && <BookButtons view={view} />}</View>{view && view.state !== 'not_downloaded' && <BookStatus view={view} />}</View>
   );
 }
 

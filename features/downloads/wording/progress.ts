@@ -1,4 +1,5 @@
 import { formatBytes, joinFacts } from '@/lib/i18n';
+import type { ProgressNotice } from '@/lib/services';
 import type { QueueState, QueueSummary } from '../lib';
 import { bookText } from '../strings/book';
 import { listText } from '../strings/list';
@@ -34,4 +35,16 @@ export function amountAndSpeed({ bytesDone, bytesTotal, bytesPerSecond }: Flow):
 export function queueHeadline({ active, running, paused }: QueueSummary, state: QueueState): string {
   if (active === 0) return listText('paused', { count: paused });
   return state === 'queued' || running > 0 ? listText('downloading', { count: active }) : bookText(state);
+}
+
+/** The system notification. Null once no book would go on without a tap. */
+export function noticeOf(summary: QueueSummary, state: QueueState): ProgressNotice | null {
+  if (summary.active === 0) return null;
+  const percent = percentOf(summary.bytesDone, summary.bytesTotal);
+  const amount = listText('percentOf', { percent, total: formatBytes(summary.bytesTotal) });
+  return {
+    title: queueHeadline(summary, state),
+    detail: joinFacts(amount, timeLeft(summary.secondsLeft)),
+    progress: percent / 100,
+  };
 }
