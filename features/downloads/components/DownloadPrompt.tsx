@@ -12,19 +12,24 @@ export function DownloadPrompt({ bookId }: { bookId: string }) {
   const view = useBookView(bookId);
   if (view?.readable) return null;
   return (
-<View>    <View style={styles.prompt}>
-      <Icon name="cloud-off" size={18} color="muted" />
-      <View style={styles.words}>
-        <Text variant="label" color="muted">
-          {t('notDownloaded')}
-        </Text>
-        {!view && (
-          <Text variant="caption" color="muted">
-            {t('withdrawn')}
+    <View>
+      {' '}
+      <View style={styles.prompt}>
+        <Icon name="cloud-off" size={18} color="muted" />
+        <View style={styles.words}>
+          <Text variant="label" color="muted">
+            {t('notDownloaded')}
           </Text>
-        )}
+          {!view && (
+            <Text variant="caption" color="muted">
+              {t('withdrawn')}
+            </Text>
+          )}
+        </View>
+        {view?.state === 'not_downloaded' && <BookButtons view={view} />}
       </View>
-{view?.state === 'not_downloaded' && <BookButtons view={view} />}</View>{view && view.state !== 'not_downloaded' && <BookStatus view={view} />}</View>
+      {view && view.state !== 'not_downloaded' && <BookStatus view={view} />}
+    </View>
   );
 }
 
