@@ -1,6 +1,6 @@
 import type { CatalogBook } from '@/features/catalog';
 import type { Progress } from './job';
-import { blankBook, goodCopies, isPending, type DownloadState, type LocalBook } from './localBook';
+import { blankBook, isPending, type DownloadState, type LocalBook } from './localBook';
 import { hasUpdate } from './offers';
 import type { Loss, Problem } from './problems';
 import { retriesItself } from './retryPolicy';
@@ -32,7 +32,6 @@ export interface BookView {
   secondsLeft: number | null;
   /** An edition can be opened now, if only the old one during an update. */
   readable: boolean;
-  localEdition: string | null;
   hasUpdate: boolean;
   /** The main action first. A ready book with no update has only `delete`. */
   actions: BookAction[];
@@ -103,7 +102,6 @@ export function describeBook(now: Circumstances): BookView | undefined {
   if (!record) return undefined;
 
   const [state, problem] = standing(record, now);
-  const localEdition = goodCopies(record)[0]?.source.edition ?? null;
   const outdated = hasUpdate(record, listed);
   const live = isPending(record) ? (progress ?? setback?.unsaved) : undefined;
   const bytesTotal = record.source.sizeBytes;
@@ -123,7 +121,6 @@ export function describeBook(now: Circumstances): BookView | undefined {
     bytesPerSecond,
     secondsLeft: secondsLeft(bytesTotal - bytesDone, bytesPerSecond),
     readable,
-    localEdition,
     hasUpdate: outdated,
     actions: actionsFor(state, outdated, record),
   };

@@ -1,7 +1,6 @@
 export { booksOf } from './books';
 export type { BookAction, BookView, DisplayState, QueueState } from './bookView';
 export { downloadsOf } from './downloads';
-export type { Batch } from './offers';
 export type { Problem } from './problems';
 export type { ReadyBook } from './readyBook';
 export type { QueueSummary } from './summary';
