@@ -5,7 +5,6 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { Point, Rect } from '@/lib/geometry';
 import { shapeOf, shapesOf, type Shape } from '../lib/shapes';
 import type { Nib, Strokes } from '../lib/stroke';
-import { CanvasHolder } from './CanvasHolder';
 import { paintInk } from './paint';
 
 function record(shapes: readonly Shape[], { x, y, width, height }: Rect): SkPicture {
@@ -23,11 +22,7 @@ function record(shapes: readonly Shape[], { x, y, width, height }: Rect): SkPict
 function Layer({ picture }: { picture: SkPicture | SharedValue<SkPicture> }) {
   // Skia draws again whenever the canvas gets new children.
   const drawing = useMemo(() => <Picture picture={picture} />, [picture]);
-  return (
-    <CanvasHolder style={StyleSheet.absoluteFill}>
-      <Canvas style={{ flex: 1 }}>{drawing}</Canvas>
-    </CanvasHolder>
-  );
+  return <Canvas style={StyleSheet.absoluteFill}>{drawing}</Canvas>;
 }
 
 export interface DryInkProps {

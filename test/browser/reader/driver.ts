@@ -6,7 +6,7 @@ type Spot = readonly [x: number, y: number];
 
 export const across = (y: number): Spot[] => [0.2, 0.8].map((x) => [x, y]);
 
-/** A rough name for a pixel, since a screen's colour space shifts the exact values. */
+/** What a person would call a pixel's colour. */
 export function hueOf([red, green, blue]: number[]): string {
   if (Math.min(red, green, blue) > 245) return 'white';
   if (red > 180 && green < 90 && blue < 90) return 'red';
@@ -32,8 +32,17 @@ export function driveReader(page: Page) {
     return places.map(([x, y]) => shot.at(x, y));
   }
 
+  /** Drags the mouse through these fractions of the page, and keeps it pressed. */
+  async function hold(...spots: Spot[]): Promise<void> {
+    const [start, ...rest] = await onScreen(...spots);
+    await page.mouse.move(...start);
+    await page.mouse.down();
+    for (const spot of rest) await page.mouse.move(...spot, { steps: 4 });
+  }
+
   return {
     button,
+    hold,
     leaf,
     onScreen,
     pixelsAt,
@@ -48,14 +57,7 @@ export function driveReader(page: Page) {
       await expect(shown.locator('canvas').first()).toBeInViewport();
     },
 
-    /** Drags the mouse through these fractions of the page. */
-    async drag(...spots: Spot[]): Promise<void> {
-      const [start, ...rest] = await onScreen(...spots);
-      await page.mouse.move(...start);
-      await page.mouse.down();
-      for (const spot of rest) await page.mouse.move(...spot, { steps: 4 });
-      await page.mouse.up();
-    },
+    drag: (...spots: Spot[]) => hold(...spots).then(() => page.mouse.up()),
 
     /** Plays touches. Each step says where every finger that is down lies on the screen. */
     async touch(...steps: Spot[][]): Promise<void> {

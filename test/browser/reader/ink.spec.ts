@@ -12,7 +12,9 @@ test('acceptance 6: red and blue strokes are there after saving and reopening', 
   await reader.press('Tools', 'Pen', 'Red');
   await reader.drag(...across(0.3));
   await reader.press('Blue');
-  await reader.drag(...across(0.5));
+  await reader.hold(...across(0.5));
+  await reader.expectHues([0.5, 0.5, 'blue']);
+  await page.mouse.up();
   await reader.press('Save');
   await expect(page.getByTestId('toast')).toContainText('Saved');
   await reader.press('Back');

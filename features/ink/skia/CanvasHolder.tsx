@@ -1,1 +1,0 @@
-export { View as CanvasHolder } from 'react-native';
