@@ -1,7 +1,6 @@
 import { useSelector } from '@legendapp/state/react';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatBytes } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { Button, goToTab, IconButton, showFailure, type IconName, type Tone } from '@/shared';
 import { space } from '@/theme';
@@ -9,8 +8,7 @@ import { useDownloadBooks } from '../hooks/useDownloadBooks';
 import { useFirstTap } from '../hooks/useFirstTap';
 import { downloadsOf } from '../lib';
 import { useListText } from '../strings/list';
-
-const NO_BREAK = '\u00A0';
+import { wholeSize } from '../wording/progress';
 
 interface BatchProps {
   bookIds: readonly string[];
@@ -33,7 +31,7 @@ function useOffers({ bookIds, anyActive, anyPaused }: BatchProps): Offer[] {
   const size = useSelector(() => {
     const batch = downloads.planBatch(bookIds);
     const paused = new Set(downloads.pausedIds());
-    return batch.bookIds.some((id) => !paused.has(id)) && formatBytes(batch.bytes).replace(' ', NO_BREAK);
+    return batch.bookIds.some((id) => !paused.has(id)) && wholeSize(batch.bytes);
   });
 
   const offers: Offer[] = [];
@@ -87,5 +85,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  first: { flex: 1, paddingHorizontal: space.sm, paddingVertical: 0 },
+  first: { flex: 1, paddingHorizontal: space.sm, paddingVertical: 2 },
 });

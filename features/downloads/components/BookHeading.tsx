@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CatalogBook } from '@/features/catalog';
-import { formatBytes, formatGrade, joinFacts } from '@/lib/i18n';
+import { formatGrade, joinFacts } from '@/lib/i18n';
 import { Text } from '@/shared';
 import { space, themedStyles } from '@/theme';
+import { wholeSize } from '../wording/progress';
 
 /** Subject, edition and size, after the grade when that is not the student's own. */
 export const bookFacts = (book: CatalogBook, ownGradeId?: string | null): string =>
@@ -11,7 +12,7 @@ export const bookFacts = (book: CatalogBook, ownGradeId?: string | null): string
     book.gradeId !== ownGradeId && formatGrade(book.gradeId),
     book.subject,
     book.edition,
-    formatBytes(book.sizeBytes),
+    wholeSize(book.sizeBytes),
   );
 
 interface BookHeadingProps {
@@ -37,7 +38,7 @@ export function BookHeading({ book, readable, facts, children }: BookHeadingProp
         <Text variant="book" numberOfLines={2}>
           {book.title}
         </Text>
-        <Text variant="small" color="muted" numberOfLines={2}>
+        <Text variant="small" color="muted" numberOfLines={3}>
           {facts}
         </Text>
       </View>

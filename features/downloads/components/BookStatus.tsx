@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { joinFacts } from '@/lib/i18n';
 import { ProgressTrack, Text, useFill } from '@/shared';
 import { size, space, themedStyles } from '@/theme';
@@ -12,6 +12,8 @@ import { BookButtons } from './BookButtons';
 import { STATE_LOOKS, StateBadge } from './StateBadge';
 
 const TRACK = 3;
+/** The room that a short badge needs at the usual text size. */
+const BADGE_ROOM = 80;
 
 const hasBegun = ({ state, bytesDone }: BookView) =>
   state === 'downloading' ||
@@ -40,6 +42,8 @@ export function BookStatus({ view, badgeID }: { view: BookView; badgeID?: string
   const { ink } = useFill(STATE_LOOKS[state].tone);
   const stuck = (state === 'failed' || state === 'corrupt') && retryAt === null;
   const detail = problem ? !stuck && causeOf(problem, view) : facts;
+  const { fontScale } = useWindowDimensions();
+  const wrapping = fontScale > 1 && styles.wrapping;
   const remaining = timeLeft(view.secondsLeft);
 
   return (
@@ -49,9 +53,9 @@ export function BookStatus({ view, badgeID }: { view: BookView; badgeID?: string
       ) : (
         <View style={styles.rule} />
       )}
-      <View style={styles.line}>
-        <View style={styles.words}>
-          <View style={styles.state}>
+      <View style={[styles.line, wrapping]}>
+        <View style={[styles.words, { flexBasis: BADGE_ROOM * fontScale }]}>
+          <View style={[styles.state, wrapping]}>
             <StateBadge view={view} testID={badgeID} />
             {remaining && <Caption numberOfLines={1}>{remaining}</Caption>}
             {retryAt !== null && <Countdown key={retryAt} until={retryAt} />}
@@ -61,7 +65,7 @@ export function BookStatus({ view, badgeID }: { view: BookView; badgeID?: string
         <BookButtons view={view} />
       </View>
       {problem && stuck && (
-        <Text variant="small" color="danger">
+        <Text variant="small" color="danger" style={styles.explanation}>
           {explain(problem, view)}
         </Text>
       )}
@@ -86,7 +90,9 @@ const useStyles = themedStyles((colors) => ({
   status: { gap: space.sm },
   rule: { height: 1, marginVertical: (TRACK - 1) / 2, backgroundColor: colors.well },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.target + space.xs },
-  words: { flex: 1, gap: space.xs },
+  wrapping: { flexWrap: 'wrap' },
+  explanation: { marginBottom: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   state: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   caption: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 }));

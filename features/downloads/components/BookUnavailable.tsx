@@ -11,15 +11,17 @@ const LOOKS = {
   unknown: { icon: 'help-circle', tone: 'neutral' },
   notDownloaded: { icon: 'download', tone: 'accent' },
   onItsWay: { icon: 'download-cloud', tone: 'accent' },
+  stopped: { icon: 'pause', tone: 'warning' },
   away: { icon: 'hard-drive', tone: 'warning' },
   damaged: { icon: 'alert-triangle', tone: 'danger' },
 } as const;
 
 const REASONS: Partial<Record<DisplayState, keyof typeof LOOKS>> = {
   not_downloaded: 'notDownloaded',
+  paused: 'stopped',
+  failed: 'stopped',
   missing: 'away',
   corrupt: 'damaged',
-  ready: 'damaged',
 };
 
 /** Fills a screen: says why a book cannot be opened, and offers the way to get it. */

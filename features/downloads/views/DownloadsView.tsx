@@ -100,10 +100,15 @@ export function DownloadsView() {
         numColumns={columns}
         overrideItemLayout={spanOf}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={rows.length === 0 && styles.fill}
         maintainVisibleContentPosition={STAY_PUT}
         refreshing={refreshing}
         onRefresh={refresh}
-        contentContainerStyle={{ ...padding, paddingHorizontal: padding.paddingHorizontal - GUTTER / 2 }}
+        contentContainerStyle={{
+          ...styles.fill,
+          ...padding,
+          paddingHorizontal: padding.paddingHorizontal - GUTTER / 2,
+        }}
       />
       {optionsFor !== null && <BookOptions bookId={optionsFor} onClose={() => setOptionsFor(null)} />}
     </Screen>
@@ -111,7 +116,8 @@ export function DownloadsView() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: GUTTER, paddingBottom: GUTTER, paddingHorizontal: GUTTER / 2 },
+  fill: { flexGrow: 1 },
+  header: { flexGrow: 1, gap: GUTTER, paddingBottom: GUTTER, paddingHorizontal: GUTTER / 2 },
   cell: { flexGrow: 1, paddingBottom: GUTTER, paddingHorizontal: GUTTER / 2 },
   heading: { paddingTop: space.md, paddingBottom: space.sm, paddingHorizontal: GUTTER / 2 },
 });

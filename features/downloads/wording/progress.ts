@@ -7,6 +7,9 @@ import { listText } from '../strings/list';
 /** Rounds down, so that 100 means finished. */
 export const percentOf = (done: number, total: number): number => Math.floor((100 * done) / total) || 0;
 
+/** A size that no line break parts from its unit. */
+export const wholeSize = (bytes: number): string => formatBytes(bytes).replace(' ', '\u00A0');
+
 function duration(seconds: number): string {
   if (seconds < 60) return bookText('seconds', { amount: seconds });
   const minutes = Math.round(seconds / 60);

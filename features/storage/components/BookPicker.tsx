@@ -8,10 +8,13 @@ import { useServices, type StorageRoot, type Volume } from '@/lib/services';
 import { useSetting } from '@/lib/settings';
 import { Button, Chip, EmptyState, Segments, Text, useContentFrame } from '@/shared';
 import { space, themedStyles } from '@/theme';
-import { moverOf, storedBooks } from '../lib';
+import { moverOf, storedBooks, type StoredBook } from '../lib';
 import { otherRoot } from '../lib/movePlan';
 import { useVolumeText } from '../strings/volumes';
 import { BookChoice } from './BookChoice';
+
+const byGradeThenTitle = (a: StoredBook, b: StoredBook) =>
+  (Number(a.gradeId) || 0) - (Number(b.gradeId) || 0) || a.title.localeCompare(b.title);
 
 /** Picks books on one volume, and copies or moves them to the other. */
 export function BookPicker({ volumes }: { volumes: readonly Volume[] }) {
@@ -23,7 +26,11 @@ export function BookPicker({ volumes }: { volumes: readonly Volume[] }) {
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
 
   const to = otherRoot(from);
-  const books = useSelector(() => storedBooks(services).filter(({ roots }) => roots.includes(from)));
+  const books = useSelector(() =>
+    storedBooks(services)
+      .filter(({ roots }) => roots.includes(from))
+      .sort(byGradeThenTitle),
+  );
   const chosen = books.filter(({ bookId }) => ticked.has(bookId));
   const allChosen = chosen.length === books.length;
   const bytes = chosen.reduce((sum, book) => sum + book.bytes, 0);

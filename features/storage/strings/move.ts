@@ -2,7 +2,7 @@ import { defineStrings } from '@/lib/i18n';
 import type { MoveJob } from '../lib';
 
 /** The progress and result of a copy or move. */
-export const { useText: useMoveText } = defineStrings(
+export const { text: moveText, useText: useMoveText } = defineStrings(
   'storage-move',
   {
     copy_internal: 'Copy to internal storage',
@@ -12,6 +12,7 @@ export const { useText: useMoveText } = defineStrings(
     copying: 'Copying and checking',
     copyingMessage: 'Keep the card in. You can use the app meanwhile.',
     moment: 'One moment…',
+    ended: 'Copying has finished.',
     seeResult: 'See the result',
     step: 'Book {{current}} of {{total}}',
     copied_one: '{{count}} book copied',
@@ -43,6 +44,7 @@ export const { useText: useMoveText } = defineStrings(
     copying: 'جارٍ النسخ والفحص',
     copyingMessage: 'لا تُخرج البطاقة. يمكنك استخدام التطبيق في الأثناء.',
     moment: 'لحظة…',
+    ended: 'اكتمل النسخ.',
     seeResult: 'عرض النتيجة',
     step: 'الكتاب {{current}} من {{total}}',
     copied_zero: 'لم يُنسخ أي كتاب',

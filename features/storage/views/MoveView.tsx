@@ -1,13 +1,20 @@
+import { when } from '@legendapp/state';
 import { useSelector } from '@legendapp/state/react';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useEffect } from 'react';
 import { useServices } from '@/lib/services';
-import { ScrollScreen } from '@/shared';
+import { ScrollScreen, toast } from '@/shared';
 import { MoveOutcome } from '../components/MoveOutcome';
 import { VOLUME_ICONS } from '../components/VolumeRow';
 import { Working } from '../components/Working';
-import { moverOf } from '../lib';
-import { titleOf, useMoveText } from '../strings/move';
+import { moverOf, type MoveResult } from '../lib';
+import { moveText, titleOf, useMoveText } from '../strings/move';
+
+function announce({ outcome }: MoveResult): void {
+  const action = { label: moveText('seeResult'), onPress: () => router.navigate('/settings/move') };
+  if (outcome === 'done') toast(moveText('ended'));
+  if (outcome === 'failed') toast(moveText('storage_error'), { kind: 'problem', action });
+}
 
 /** The progress of a copy or move, then its result. Leaving the screen does not stop the work. */
 export function MoveView() {
@@ -15,7 +22,18 @@ export function MoveView() {
   const mover = moverOf(useServices());
   const job = useSelector(() => mover.job());
   const progress = useSelector(() => mover.progress());
-  useEffect(() => mover.dismiss, [mover]);
+
+  useEffect(
+    () => () => {
+      if (mover.job()?.result === null)
+        void when(
+          () => mover.job()?.result,
+          (result) => result && announce(result),
+        );
+      else mover.dismiss();
+    },
+    [mover],
+  );
 
   if (!job) return <Redirect href="/settings" />;
   return (
