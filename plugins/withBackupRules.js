@@ -7,10 +7,10 @@ const exclude = (...folders) =>
     '<exclude domain="external" path="."/>',
   ].join('');
 
-const REPLACEABLE = ['books', 'engine', 'recording'];
+const BOOKS_AND_SCRATCH = ['books', 'engine', 'recording', 'Audio'];
 // The cloud takes nothing at all from an app that offers more than 25 MB, which one lesson video passes.
-const CLOUD = exclude(...REPLACEABLE, 'notes/lessons');
-const TRANSFER = exclude(...REPLACEABLE);
+const CLOUD = exclude(...BOOKS_AND_SCRATCH, 'notes/lessons');
+const TRANSFER = exclude(...BOOKS_AND_SCRATCH);
 
 /** Each manifest attribute with its file: the first serves Android 11 and earlier. */
 const RULES = {

@@ -62,6 +62,10 @@ export const { text, useText } = defineStrings(
     draftRestored: 'Your unsaved text is back.',
     keepDraft: 'Save this note?',
 
+    play: 'Play',
+    pause: 'Pause',
+    rewind: 'Back 15 seconds',
+    skip: 'Forward 15 seconds',
     goToPage: 'Go to page',
     openLink: 'Shared video',
     pictureOf: 'Picture of page {{page}}',
@@ -134,6 +138,10 @@ export const { text, useText } = defineStrings(
     draftRestored: 'استُعيد النص الذي لم تحفظه.',
     keepDraft: 'هل تريد حفظ هذه الملاحظة؟',
 
+    play: 'تشغيل',
+    pause: 'إيقاف مؤقت',
+    rewind: 'رجوع 15 ثانية',
+    skip: 'تقديم 15 ثانية',
     goToPage: 'الانتقال إلى الصفحة',
     openLink: 'الفيديو المنشور',
     pictureOf: 'صورة الصفحة {{page}}',

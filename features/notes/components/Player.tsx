@@ -6,6 +6,7 @@ import { radius, space, themedStyles } from '@/theme';
 import { useText } from '../strings';
 import { MediaMissing } from './MediaMissing';
 import { Picture } from './Picture';
+import { VoiceControls } from './VoiceControls';
 
 interface PlayerProps {
   file: FileRef;
@@ -13,42 +14,37 @@ interface PlayerProps {
   hasVideo: boolean;
 }
 
-/** Room for the system's play button and time line. */
-const CONTROLS_HEIGHT = 120;
-
 /** Plays a lesson. One with no video shows its page above the controls. */
-export function Player({ file, picture, hasVideo }: PlayerProps) {
-  const t = useText();
-  const styles = useStyles();
+export function Player({ file, ...lesson }: PlayerProps) {
   const { uri, failed } = useFileUri(file);
-  const height = Math.max(2 * CONTROLS_HEIGHT, useWindowDimensions().height * 0.45);
-
   if (failed) return <MediaMissing />;
-  return (
-    <View style={styles.player}>
-      {!hasVideo && picture && (
-        <Picture file={picture} label={t('snapshot')} maxHeight={height - CONTROLS_HEIGHT} />
-      )}
-      {uri && <Playback uri={uri} height={hasVideo ? height : CONTROLS_HEIGHT} />}
-    </View>
-  );
+  return uri ? <Playback uri={uri} {...lesson} /> : null;
 }
 
-function Playback({ uri, height }: { uri: string; height: number }) {
+function Playback({ uri, picture, hasVideo }: Omit<PlayerProps, 'file'> & { uri: string }) {
+  const t = useText();
   const styles = useStyles();
-  const player = useVideoPlayer(uri);
+  const height = Math.max(240, useWindowDimensions().height * (hasVideo ? 0.45 : 0.32));
+  const player = useVideoPlayer(uri, (created) => {
+    created.timeUpdateEventInterval = 0.5;
+  });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+
   if (status === 'error') return <MediaMissing />;
   return (
-    <View style={styles.screen}>
-      {/* Android can round the corners of a texture view only. */}
-      <VideoView
-        player={player}
-        nativeControls
-        playsInline
-        surfaceType="textureView"
-        style={{ width: '100%', height }}
-      />
+    <View style={styles.player}>
+      {/* A browser plays only through a mounted view, and Android rounds only a texture view's corners. */}
+      <View style={hasVideo ? styles.screen : styles.hidden}>
+        <VideoView
+          player={player}
+          nativeControls
+          playsInline
+          surfaceType="textureView"
+          style={{ width: '100%', height }}
+        />
+      </View>
+      {!hasVideo && picture && <Picture file={picture} label={t('snapshot')} maxHeight={height} />}
+      {!hasVideo && <VoiceControls player={player} />}
     </View>
   );
 }
@@ -56,4 +52,5 @@ function Playback({ uri, height }: { uri: string; height: number }) {
 const useStyles = themedStyles((colors) => ({
   player: { gap: space.md },
   screen: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.cinema },
+  hidden: { display: 'none' },
 }));
