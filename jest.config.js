@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dist/'],
@@ -9,6 +11,8 @@ const phone = (system) => ({
   displayName: system,
   preset: `jest-expo/${system}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  // Skia and FlashList ship ES modules too.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@shopify|')),
 });
 
 module.exports = {
