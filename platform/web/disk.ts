@@ -29,8 +29,8 @@ export const createDisk = (inWorker: WorkerCaller<FilesWorker>): Disk => ({
       .catch(orNothing),
 
   async list(path) {
-    const folder = await folderAt(path).catch(orNothing);
-    const handles = folder ? await Array.fromAsync(folder.values()) : [];
+    const children = folderAt(path).then((folder) => Array.fromAsync(folder.values()));
+    const handles = (await children.catch(orNothing)) ?? [];
     const entries = await Promise.all(handles.map((handle) => entryOf(handle).catch(orNothing)));
     return entries.filter((entry) => entry !== null);
   },

@@ -10,9 +10,11 @@ export interface SyncHandle {
   close(): void;
 }
 
+type Folder = FileSystemDirectoryHandle;
+
 interface PrivateFile extends FileSystemFileHandle {
   createSyncAccessHandle(): Promise<SyncHandle>;
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+  move(folder: Folder, name: string): Promise<void>;
 }
 
 const LOCK_WAIT_MS = 10_000;
@@ -23,15 +25,25 @@ export function faultOf(error: Error): StorageFault {
   return error.name === 'NotFoundError' ? 'not_found' : 'io';
 }
 
-export async function folderAt(path: string, options?: FileSystemGetDirectoryOptions) {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of path.split('/').filter(Boolean)) folder = await folder.getDirectoryHandle(name, options);
-  return folder;
+/**
+ * Each step of a path is a call to another process, so folders are remembered. A handle only names a
+ * path: that of a removed folder fails as not found when used, until the folder is made again.
+ */
+const knownFolders = new Map<string, Folder>();
+
+export async function folderAt(path: string, options?: FileSystemGetDirectoryOptions): Promise<Folder> {
+  const known = knownFolders.get(path);
+  if (known && !options?.create) return known;
+  const found = path
+    ? await placeOf(path, options).then(({ folder, name }) => folder.getDirectoryHandle(name, options))
+    : await navigator.storage.getDirectory();
+  knownFolders.set(path, found);
+  return found;
 }
 
 export async function placeOf(path: string, options?: FileSystemGetDirectoryOptions) {
-  const nameStart = path.lastIndexOf('/') + 1;
-  return { folder: await folderAt(path.slice(0, nameStart), options), name: path.slice(nameStart) };
+  const slash = path.lastIndexOf('/');
+  return { folder: await folderAt(path.substring(0, slash), options), name: path.slice(slash + 1) };
 }
 
 export async function fileAt(path: string, options?: FileSystemGetFileOptions): Promise<PrivateFile> {

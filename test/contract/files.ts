@@ -111,8 +111,12 @@ export const files: Suite = {
     await files.write(BOOK, 'text');
     await files.write(internal('notes/a.png'), 'text');
 
+    expect(await namesIn(files, internal('books/math'))).to.eql(['book.pdf']);
+
     await files.remove(internal('books'));
 
+    expect(await files.stat(internal('books/math'))).to.equal(null);
+    expect(await files.list(internal('books/math'))).to.eql([]);
     expect(await namesIn(files, internal(''))).to.eql(['notes']);
   },
 
