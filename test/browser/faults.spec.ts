@@ -15,7 +15,7 @@ test('a fault that passes needs no tap', async ({ app, host, page }) => {
   await expect(app.row('busy')).toContainText(/Failed.*Next try in \d+ s.*The server is busy \(503\)/);
   recover();
   await expect(page.getByTestId('downloads-summary')).toContainText('3 of 3');
-  expect(await app.files.list(/\.(pdf|part)$/)).toMatchObject(Array(3).fill({ size: file.length }));
+  expect(await app.files.list(/\.pdf$|download\.part$/)).toMatchObject(Array(3).fill({ size: file.length }));
 });
 
 test('a fault that lasts is named, and Retry mends it', async ({ app, host, page }) => {

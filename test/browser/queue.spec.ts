@@ -51,7 +51,7 @@ test('a pause and a cancel survive a relaunch, with no request', async ({ app, h
   await expect(app.state('paused')).toHaveText('Paused');
   await expect(app.state('cancelled')).toHaveText('Not downloaded');
   expect([host.requestsFor('paused').length, host.requestsFor('cancelled').length]).toEqual([1, 1]);
-  expect(await app.files.list(/\.part$/)).toMatchObject([{ size: HALF }]);
+  expect(await app.files.list(/download\.part$/)).toMatchObject([{ size: HALF }]);
 
   await page.getByRole('button', { name: 'Resume all' }).click();
   await expect(app.state('paused')).toHaveText('Ready');

@@ -1,6 +1,5 @@
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinFacts } from '@/lib/i18n';
 import { Badge, Card, Icon, Tap } from '@/shared';
 import { radius, space } from '@/theme';
 import { useBookView } from '../hooks/useBooks';
