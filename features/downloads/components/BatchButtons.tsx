@@ -51,7 +51,8 @@ function useOffers({ bookIds, anyActive, anyPaused }: BatchProps): Offer[] {
 export const BatchButtons = memo(function BatchButtons(props: BatchProps) {
   const t = useListText();
   const [first, ...others] = useOffers(props);
-  const take = ({ run }: Offer) => void run().catch(showFailure);
+  // The press is answered first, since a batch can name hundreds of books.
+  const take = ({ run }: Offer) => void setTimeout(() => run().catch(showFailure));
   const onPress = useFirstTap(() => (first ? take(first) : goToTab('library')));
   return (
     <View style={styles.line}>
