@@ -1,16 +1,23 @@
-import { useEffect, useState } from 'react';
+import { ObservableHint, observablePrimitive } from '@legendapp/state';
+import { useSelector } from '@legendapp/state/react';
+import { useEffect } from 'react';
 import { toast } from '@/shared';
 import type { DryInkProps, WetInkProps } from '../skia/layers';
 import { loadDrawing, type Drawing } from '../skia/load';
 import { text } from '../strings';
 
-/** Null until Skia has loaded, so that a page never waits for its ink. */
+const drawing$ = observablePrimitive<Drawing | null>(null);
+
+/** Null until Skia has loaded, so that a page never waits for its ink. Each new layer tries again for all. */
 function useDrawing(): Drawing | null {
-  const [drawing, setDrawing] = useState<Drawing | null>(null);
   useEffect(() => {
-    loadDrawing().then(setDrawing, () => toast(text('noDrawing'), { kind: 'problem' }));
+    if (drawing$.peek()) return;
+    loadDrawing().then(
+      (drawing) => drawing$.set(ObservableHint.opaque({ ...drawing })),
+      () => toast(text('noDrawing'), { kind: 'problem' }),
+    );
   }, []);
-  return drawing;
+  return useSelector(() => drawing$.get());
 }
 
 export function DryInk(props: DryInkProps) {

@@ -4,7 +4,7 @@ import { useLayoutEffect, useRef, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import type { DryInkProps, WetInkProps } from './layers';
-import { showInk } from './raster';
+import { showInk } from './raster.web';
 
 function Layer({ canvas, onLayout }: { canvas: RefObject<HTMLCanvasElement | null>; onLayout?(): void }) {
   return (

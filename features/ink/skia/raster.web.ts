@@ -1,6 +1,6 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import type { Rect } from '@/lib/geometry';
-import { changedArea } from '../lib/changedArea';
+import { areaOf, changedArea } from '../lib/areas';
 import { shapesOf } from '../lib/shapes';
 import { NO_STROKES, type Strokes } from '../lib/stroke';
 import { paintInk } from './paint';
@@ -11,9 +11,11 @@ function pixelsOf(strokes: Strokes, page: Rect, { x, y, width, height }: Rect): 
   const image = new ImageData(width, height);
   const surface = Skia.Surface.Make(width, height);
   if (!surface) return image;
+  const shifted = { ...page, x: page.x - x, y: page.y - y };
+  const nearby = strokes.filter((stroke) => areaOf([stroke], shifted, { width, height }));
   const canvas = surface.getCanvas();
-  canvas.translate(page.x - x, page.y - y);
-  paintInk(canvas, shapesOf(strokes, page), page.width);
+  canvas.translate(shifted.x, shifted.y);
+  paintInk(canvas, shapesOf(nearby, page), page.width);
   image.data.set(canvas.readPixels(0, 0, { width, height, ...PIXEL_FORMAT }) ?? []);
   surface.dispose();
   return image;

@@ -6,13 +6,11 @@ function missingFrom(others: Strokes, strokes: Strokes): Strokes {
   return strokes.filter((stroke) => !kept.has(stroke));
 }
 
-/** The whole pixels of a layer, within its page, that added and removed strokes cover. */
-export function changedArea(before: Strokes, after: Strokes, page: Rect, layer: Size): Rect | null {
-  const changed = [...missingFrom(before, after), ...missingFrom(after, before)];
-
+/** The whole pixels of a layer, within its page, that the strokes cover. */
+export function areaOf(strokes: Strokes, page: Rect, layer: Size): Rect | null {
   function span(axis: 'x' | 'y', side: keyof Size): [start: number, length: number] {
     let [least, most] = [Infinity, -Infinity];
-    for (const { points, width } of changed) {
+    for (const { points, width } of strokes) {
       const reach = (width * page.width) / 2 + 1;
       for (const point of points) {
         least = Math.min(least, point[axis] * page[side] - reach);
@@ -26,3 +24,6 @@ export function changedArea(before: Strokes, after: Strokes, page: Rect, layer: 
   const [[x, width], [y, height]] = [span('x', 'width'), span('y', 'height')];
   return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
+
+export const changedArea = (before: Strokes, after: Strokes, page: Rect, layer: Size): Rect | null =>
+  areaOf([...missingFrom(before, after), ...missingFrom(after, before)], page, layer);

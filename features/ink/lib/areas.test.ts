@@ -1,4 +1,4 @@
-import { changedArea } from './changedArea';
+import { changedArea } from './areas';
 
 const LAYER = { width: 400, height: 800 };
 const PAGE = { x: 0, y: 100, width: 400, height: 600 };
