@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchResults } from '@/features/search';
+import { useServices } from '@/lib/services';
 import { Banner, Button, EmptyState, openBook, SearchBox, useContentFrame } from '@/shared';
 import { size, space } from '@/theme';
 import { lastRead, type ShelfBook } from '../lib/shelf';
@@ -19,6 +20,10 @@ export function Bookcase({ shelf }: { shelf: readonly ShelfBook[] }) {
   const [inside, setInside] = useState(false);
   const books = useMemo(() => shelf.flatMap(({ ready }) => ready ?? []), [shelf]);
   const resumed = query.trim() === '' ? lastRead(books) : null;
+
+  // A tap on a book is likely next, and starting the engine is much of the wait for its first page.
+  const { pdf } = useServices();
+  useEffect(() => void pdf.warmUp(), [pdf]);
 
   const noMatch = (
     <EmptyState icon="search" title={t('noMatchTitle')} message={t('noMatch')}>
