@@ -1,29 +1,25 @@
 import { useSelector } from '@legendapp/state/react';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '@/lib/services';
 import { notesOf } from '../lib/notes';
 
-/** Every note, newest first. They are read from storage when a screen first asks. */
-export function useNotes() {
+/** Notes are read from storage when a screen first asks for them. */
+function useNoteStore() {
   const store = notesOf(useServices());
-  const notes = useSelector(store.all);
-  const loaded = useSelector(store.isLoaded);
   const [failed, setFailed] = useState(false);
-
   useEffect(() => {
     if (!failed) store.load().catch(() => setFailed(true));
   }, [store, failed]);
-
-  return { notes, loaded, failed, retry: () => setFailed(false) };
+  return { store, failed, retry: () => setFailed(false) };
 }
 
-/** How many notes each page of a book has. */
+/** Every note, newest first. */
+export function useNotes() {
+  const { store, ...loading } = useNoteStore();
+  return { notes: useSelector(store.all), loaded: useSelector(store.isLoaded), ...loading };
+}
+
 export function useNoteCounts(bookId: string): ReadonlyMap<number, number> {
-  const { notes } = useNotes();
-  return useMemo(() => {
-    const counts = new Map<number, number>();
-    for (const note of notes)
-      if (note.bookId === bookId) counts.set(note.page, (counts.get(note.page) ?? 0) + 1);
-    return counts;
-  }, [notes, bookId]);
+  const { store } = useNoteStore();
+  return useSelector(() => store.countByPage(bookId));
 }

@@ -21,6 +21,8 @@ export const NO_FILTER: NoteFilter = {
   to: null,
 };
 
+const NOTES_A_TURN = 200;
+
 const foldedWords = new WeakMap<Note, string>();
 
 function wordsOf(note: Note): string {
@@ -28,6 +30,16 @@ function wordsOf(note: Note): string {
   // A folded query holds no line break, so no match runs from the title into the body.
   if (words === undefined) foldedWords.set(note, (words = `${fold(note.title)}\n${fold(note.body)}`));
   return words;
+}
+
+/** Folds the notes a few at a time, so that the first keystroke need not. Returns the way to stop. */
+export function prepareSearch(notes: readonly Note[]): () => void {
+  let timer = setTimeout(foldFrom, 0, 0);
+  function foldFrom(first: number): void {
+    notes.slice(first, first + NOTES_A_TURN).forEach(wordsOf);
+    if (first + NOTES_A_TURN < notes.length) timer = setTimeout(foldFrom, 0, first + NOTES_A_TURN);
+  }
+  return () => clearTimeout(timer);
 }
 
 /** The notes that pass every part of the filter, in the order given. */

@@ -40,7 +40,7 @@ const newestFirst = (a: Note, b: Note) =>
 export const notesOf = perApp((services) => {
   const { keyValue, files } = services;
   const table = new Table(keyValue, 'note', NoteSchema);
-  const sorted = new WeakMap<readonly Note[], readonly Note[]>();
+  let listed: Record<'stored' | 'notes', readonly Note[]> = { stored: [], notes: [] };
   /** Deleted in this run, with the timers that end their chance of an undo. */
   const undoable = new Map<string, ReturnType<typeof setTimeout>>();
 
@@ -70,9 +70,22 @@ export const notesOf = perApp((services) => {
     /** Newest first. */
     all(): readonly Note[] {
       const stored = table.all();
-      const notes = sorted.get(stored) ?? stored.filter((note) => !note.deleted).sort(newestFirst);
-      sorted.set(stored, notes);
-      return notes;
+      if (stored !== listed.stored) {
+        // Starting from the last order leaves the sort only the changed notes to place.
+        const changed = new Set(stored.filter((note) => !note.deleted));
+        const unchanged = listed.notes.filter((note) => changed.delete(note));
+        listed = { stored, notes: [...changed, ...unchanged].sort(newestFirst) };
+      }
+      return listed.notes;
+    },
+
+    /** How many notes each page of a book has. */
+    countByPage(bookId: string): ReadonlyMap<number, number> {
+      const counts = new Map<number, number>();
+      for (const { page } of table.all().filter((note) => note.bookId === bookId && !note.deleted)) {
+        counts.set(page, (counts.get(page) ?? 0) + 1);
+      }
+      return counts;
     },
 
     addText(book: NoteBook, page: number, draft: Draft): Promise<void> {

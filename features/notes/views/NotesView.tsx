@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useCommonText } from '@/lib/i18n';
 import { Button, EmptyState, goToTab, Screen, ScrollScreen, SearchBox, useContentFrame } from '@/shared';
@@ -6,7 +6,7 @@ import { FilterBar } from '../components/FilterBar';
 import { NoteList } from '../components/NoteList';
 import { NotesPending } from '../components/NotesPending';
 import { useNotes } from '../hooks/useNotes';
-import { filterNotes, NO_FILTER, type NoteFilter } from '../lib/filter';
+import { filterNotes, NO_FILTER, prepareSearch, type NoteFilter } from '../lib/filter';
 import type { Note } from '../lib/note';
 import { useText } from '../strings';
 
@@ -39,6 +39,8 @@ function NoteBrowser({ notes }: { notes: readonly Note[] }) {
   const applied = useDeferredValue(filter);
   const matches = useMemo(() => filterNotes(notes, applied), [notes, applied]);
   const { query, ...choices } = filter;
+
+  useEffect(() => prepareSearch(notes), [notes]);
 
   return (
     <Screen title={common('notes')} subtitle={t('count', { count: matches.length })}>
