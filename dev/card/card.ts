@@ -32,18 +32,27 @@ export function createCard(device: Volumes, files: () => FileStore) {
     }
   }
 
-  async function mounted(): Promise<Volume[]> {
+  async function list(): Promise<Volume[]> {
+    const real = (await device.list()).filter(({ root }) => root === 'internal');
     try {
-      const freeBytes = Math.max(0, await room());
-      return [{ root: 'external', location: await folder(), freeBytes, totalBytes: CARD_BYTES }];
+      const left = await room();
+      const used = switches.get().cardLimit - left;
+      return [
+        // The card's files lie on the device, where a real card's would take no space.
+        ...real.map((volume) => ({
+          ...volume,
+          freeBytes: Math.min(volume.totalBytes, volume.freeBytes + used),
+        })),
+        { root: 'external', location: await folder(), freeBytes: Math.max(0, left), totalBytes: CARD_BYTES },
+      ];
     } catch (error) {
-      if (error instanceof StorageError && error.fault === 'unavailable') return [];
+      if (error instanceof StorageError && error.fault === 'unavailable') return real;
       throw error;
     }
   }
 
   const volumes: Volumes = {
-    list: async () => [...(await device.list()), ...(await mounted())],
+    list,
     async locate(root) {
       if (root === 'internal') return device.locate(root);
       if (!(await switches.load()).cardInserted) throw new StorageError('unavailable');
