@@ -1,10 +1,10 @@
 import './doubles/views';
-import './doubles/engine';
+import { webViews } from './doubles/engine';
 import './doubles/media';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { runInThisContext } from 'node:vm';
-import { cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { ServicesContext } from '@/lib/services';
@@ -24,7 +24,6 @@ configure({ asyncUtilTimeout: 30_000 });
 
 let host;
 beforeAll(async () => (host = await startHost()));
-afterEach(cleanup);
 afterAll(() => host.close());
 
 test('on the phone services, a RAR becomes an open book and every route renders', async () => {
@@ -59,6 +58,11 @@ test('on the phone services, a RAR becomes an open book and every route renders'
   );
   expect(readFileSync(fileURLToPath(shown.props.source.uri)).equals(pdf)).toBe(true);
 
+  router.navigate('/library');
+  await press(screen.findByTestId('search-inside'));
+  fireEvent.changeText(screen.getByTestId('search-input'), 'page 3');
+  await screen.findByTestId('search-hit');
+
   for (const language of ['en', 'ar'] as const) {
     await settingsOf(services).change({ language });
     for (const path of PATHS) {
@@ -67,4 +71,6 @@ test('on the phone services, a RAR becomes an open book and every route renders'
       expect([path, ...complaints.mock.calls]).toEqual([path]);
     }
   }
+  // An idle engine would keep its timers for two minutes.
+  webViews.forEach((view) => view.kill());
 }, 300_000);

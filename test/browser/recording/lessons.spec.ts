@@ -98,6 +98,11 @@ test('a lesson cut off by a kill is offered at the next launch, and plays', asyn
   await expect.poll(async () => (await app.files.list(/lesson\.m4a$/))[0]?.size).toBeGreaterThan(10_000);
 
   await app.open('/library');
+  await reader.press('Play');
+  await expect(page.getByRole('progressbar', { name: 'Recording' })).not.toHaveAttribute(
+    'aria-valuenow',
+    '0',
+  );
   await reader.press('Save to notes');
 
   await savedLesson(app, page);
