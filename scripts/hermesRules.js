@@ -2,10 +2,10 @@ const globals = require('globals');
 
 const words = (text) => text.trim().split(/\s+/);
 
-/** What React Native and Expo add to the language's own globals. */
+/** What Hermes, React Native and Expo add to the language's own globals. */
 const PROVIDED = words(`
   AbortController AbortSignal cancelAnimationFrame cancelIdleCallback clearInterval clearTimeout console
-  fetch Headers performance process queueMicrotask requestAnimationFrame requestIdleCallback require Response
+  fetch Headers Intl performance process queueMicrotask requestAnimationFrame requestIdleCallback require Response
   setInterval setTimeout structuredClone TextDecoder TextEncoder URL URLSearchParams atob btoa`);
 
 const MISSING_GLOBALS = [
