@@ -6,7 +6,7 @@ import { Button, goToTab, IconButton, showFailure, type IconName, type Tone } fr
 import { space } from '@/theme';
 import { useDownloadBooks } from '../hooks/useDownloadBooks';
 import { useFirstTap } from '../hooks/useFirstTap';
-import { downloadsOf } from '../lib';
+import { downloadsOf, type BookView } from '../lib';
 import { useListText } from '../strings/list';
 import { wholeSize } from '../wording/progress';
 
@@ -23,6 +23,8 @@ interface Offer {
   run(): Promise<void>;
 }
 
+const needsTap = (view: BookView | undefined) => view?.retryAt === null && !view.actions.includes('pause');
+
 /** What can be done to the books together, the most useful first. */
 function useOffers({ bookIds, anyActive, anyPaused }: BatchProps): Offer[] {
   const t = useListText();
@@ -31,7 +33,7 @@ function useOffers({ bookIds, anyActive, anyPaused }: BatchProps): Offer[] {
   const size = useSelector(() => {
     const batch = downloads.planBatch(bookIds);
     const paused = new Set(downloads.pausedIds());
-    return batch.bookIds.some((id) => !paused.has(id)) && wholeSize(batch.bytes);
+    return batch.bookIds.some((id) => !paused.has(id) && needsTap(downloads.view(id))) && wholeSize(batch.bytes);
   });
 
   const offers: Offer[] = [];
