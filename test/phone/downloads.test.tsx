@@ -34,7 +34,14 @@ function Tab() {
 async function show(catalog) {
   const rig = createRig();
   const background = { ...rig.background, keepAlive: jest.fn() };
-  const services = { ...rig, pdf: { warmUp: async () => {} }, catalog, background, keyValue: memoryKeyValue(), transfer: silentTransfer };
+  const services = {
+    ...rig,
+    pdf: { warmUp: async () => {} },
+    catalog,
+    background,
+    keyValue: memoryKeyValue(),
+    transfer: silentTransfer,
+  };
   await settingsOf(services).change({ gradeId: '5' });
   render(
     <ServicesContext value={services}>

@@ -33,7 +33,9 @@ function useOffers({ bookIds, anyActive, anyPaused }: BatchProps): Offer[] {
   const size = useSelector(() => {
     const batch = downloads.planBatch(bookIds);
     const paused = new Set(downloads.pausedIds());
-    return batch.bookIds.some((id) => !paused.has(id) && needsTap(downloads.view(id))) && wholeSize(batch.bytes);
+    return (
+      batch.bookIds.some((id) => !paused.has(id) && needsTap(downloads.view(id))) && wholeSize(batch.bytes)
+    );
   });
 
   const offers: Offer[] = [];
