@@ -1,8 +1,8 @@
 import { useCommonText } from '@/lib/i18n';
 import { useConnection } from '@/lib/services';
 import { Sheet, Text } from '@/shared';
-import { useLinkedSimulations } from '../hooks/useSimulations';
-import { isOnPage, type LinkedBook } from '../lib/simulations';
+import { useSimulations } from '../hooks/useSimulations';
+import { isOnPage, linkedTo, type LinkedBook } from '../lib/simulations';
 import { useText } from '../strings';
 import { NeedsConnection } from './NeedsConnection';
 import { SimulationGroup } from './SimulationGroup';
@@ -17,7 +17,7 @@ export function LinkedSimulationsSheet({ book, page, onClose }: LinkedSimulation
   const t = useText();
   const common = useCommonText();
   const { online } = useConnection();
-  const linked = useLinkedSimulations(book, page);
+  const linked = linkedTo(useSimulations(), book, page);
   const onPage = linked.filter((one) => isOnPage(one, book.bookId, page));
   const inBook = linked.filter((one) => !onPage.includes(one));
 

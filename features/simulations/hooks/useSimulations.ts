@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useLanguage } from '@/lib/i18n';
-import { linkedTo, SIMULATIONS, type LinkedBook, type Simulation } from '../lib/simulations';
+import { SIMULATIONS, type Simulation } from '../lib/simulations';
 
 /** Every simulation, in the interface's language where it is offered. */
 export function useSimulations(): readonly Simulation[] {
@@ -9,8 +9,4 @@ export function useSimulations(): readonly Simulation[] {
     () => (arabic ? SIMULATIONS.map((one) => ({ ...one, ...one.arabic })) : SIMULATIONS),
     [arabic],
   );
-}
-
-export function useLinkedSimulations(book: LinkedBook, page: number): readonly Simulation[] {
-  return linkedTo(useSimulations(), book, page);
 }
