@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { space } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
+import { Toggle } from './Toggle';
 
 interface GroupRowProps extends Omit<TapProps, 'children'> {
   label: string;
@@ -63,8 +63,15 @@ interface SwitchRowProps extends Pick<GroupRowProps, 'label' | 'icon' | 'detail'
 }
 
 export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
-  const control = <Switch value={on} onValueChange={onChange} aria-label={row.label} hitSlop={space.md} />;
-  return <GroupRow {...row} end={control} />;
+  return (
+    <GroupRow
+      {...row}
+      role="switch"
+      aria-checked={on}
+      end={<Toggle on={on} />}
+      onPress={() => onChange(!on)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

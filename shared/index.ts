@@ -22,4 +22,5 @@ export { Spinner } from './Spinner';
 export { Tap } from './Tap';
 export { Text } from './Text';
 export { showFailure, toast, TOAST_MS, ToastHost } from './toast';
+export { Toggle } from './Toggle';
 export { useBackKey } from './useBackKey';

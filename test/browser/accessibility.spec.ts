@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
-import { makePdf } from '@/test/host';
+import { faults, makePdf } from '@/test/host';
 import { noteRecord } from '@/test/support/noteRecord';
 import { routePaths } from '@/test/support/routePaths';
 import { expect, test } from './support';
@@ -27,6 +27,8 @@ for (const look of [
     await app.seed('note', { note: noteRecord(), other: noteRecord({ id: 'other', bookId: 'art' }) });
     await app.open('/library', { gradeId: '5' });
     await app.download('science');
+    host.fail(faults.silence(), 'art');
+    await app.press('art', 'Download');
 
     for (const path of routePaths({ bookId: 'science', noteId: 'note', simulationId: 'g6-density' })) {
       await app.open(path, look);

@@ -1,12 +1,10 @@
-import { View } from 'react-native';
-import { Tap, Text } from '@/shared';
-import { radius, size, space, themedStyles } from '@/theme';
+import { StyleSheet } from 'react-native';
+import { Tap, Text, Toggle } from '@/shared';
+import { radius, size, space } from '@/theme';
 import { useText } from '../strings';
 
-/** A switch whose label is part of its target. */
 export function InsideToggle({ on, onChange }: { on: boolean; onChange(on: boolean): void }) {
   const t = useText();
-  const styles = useStyles();
   return (
     <Tap
       testID="search-inside"
@@ -15,9 +13,7 @@ export function InsideToggle({ on, onChange }: { on: boolean; onChange(on: boole
       onPress={() => onChange(!on)}
       style={styles.row}
     >
-      <View style={[styles.track, on && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
+      <Toggle on={on} />
       <Text variant="label" color={on ? 'text' : 'muted'} style={styles.label}>
         {t('inside')}
       </Text>
@@ -25,7 +21,7 @@ export function InsideToggle({ on, onChange }: { on: boolean; onChange(on: boole
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -35,14 +31,5 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
   },
-  track: {
-    flexDirection: 'row',
-    width: 36,
-    padding: 3,
-    borderRadius: radius.pill,
-    backgroundColor: colors.edge,
-  },
-  trackOn: { justifyContent: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 16, height: 16, borderRadius: radius.pill, backgroundColor: colors.card },
   label: { flexShrink: 1 },
-}));
+});

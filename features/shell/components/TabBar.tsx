@@ -47,19 +47,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
-              <View>
-                <Icon name={icon} color={color} />
-                {total > 0 && (
-                  <View style={styles.count}>
-                    <Text variant="caption" color="onAccent" align="center" allowFontScaling={false}>
-                      {String(Math.min(total, 99))}
-                    </Text>
-                  </View>
-                )}
-              </View>
+              <Icon name={icon} color={color} />
               <Text variant="caption" color={color} align="center" numberOfLines={1} allowFontScaling={false}>
                 {common(name)}
               </Text>
+              {total > 0 && (
+                <View style={styles.count}>
+                  <Text variant="caption" color="onAccent" align="center" allowFontScaling={false}>
+                    {String(total)}
+                  </Text>
+                </View>
+              )}
             </Tap>
           );
         })}
@@ -84,9 +82,10 @@ const useStyles = themedStyles((colors) => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.pill },
   count: {
     position: 'absolute',
-    top: -4,
-    start: 16,
-    width: 20,
+    top: space.xs,
+    start: '54%',
+    minWidth: 20,
+    paddingHorizontal: 2,
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
   },
