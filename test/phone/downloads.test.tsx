@@ -1,4 +1,4 @@
-import 'react-native-gesture-handler/jestSetup';
+import './doubles/views';
 import { createRig } from './rig';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
@@ -11,8 +11,6 @@ import { settingsOf } from '@/lib/settings';
 import { createCatalogClient } from '@/platform/catalogClient';
 import { catalogRecord } from '@/test/support/catalogRecord';
 import { memoryKeyValue } from '@/test/support/memoryKeyValue';
-
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 
 configure({ asyncUtilTimeout: 20_000 });
 
