@@ -1,7 +1,7 @@
 import { observable } from '@legendapp/state';
 import { useSelector } from '@legendapp/state/react';
-import { useEffect, useId, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -34,11 +34,14 @@ const stack$ = observable<string[]>([]);
 /** Props that take a view out of reach of focus and screen readers while a sheet other than `own` is on top. */
 export function useCoveredBySheet(own?: string) {
   const covered = useSelector(() => (stack$.get().at(-1) ?? own) !== own);
-  return { 'aria-hidden': covered, inert: covered };
+  // Hiding a collapsed view would re-attach all it holds, and Android's PDF view would return to page 1.
+  return { 'aria-hidden': covered, inert: covered, collapsable: false };
 }
 
 /** A bottom sheet, open while it is mounted. Its content sees the app's contexts, not its screen's. */
 export function Sheet(props: SheetProps) {
+  // The panel avoids only a keyboard that opens after it, and would lie under one that is already up.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Panel {...props} />

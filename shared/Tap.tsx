@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 import { useColors } from '@/theme';
 
@@ -17,10 +17,18 @@ export function Tap({ children, style, ...rest }: TapProps) {
       borderless
       rippleColor={pressed}
       underlayColor={pressed}
-      style={[style, rest.disabled && { opacity: 0.4 }]}
+      // Before Android 9, Paper's own ripple goes into the background and hides the fill.
+      background={{ color: pressed, foreground: true }}
+      style={[styles.tap, style, rest.disabled && styles.disabled]}
       {...rest}
     >
       <>{children}</>
     </TouchableRipple>
   );
 }
+
+const styles = StyleSheet.create({
+  // Android draws no children in a clipped view whose border width has been taken away, so it always has one.
+  tap: { borderWidth: 0 },
+  disabled: { opacity: 0.4 },
+});
