@@ -16,6 +16,11 @@ test('the reply arrives as text, with the address that answered', async () => {
   expect(await fetchCatalog()).toEqual({ url: host.catalogUrl, body });
 });
 
+test("a phone's HTTP cache is told not to answer", async () => {
+  await fetchCatalog();
+  expect(host.catalogRequests()).toMatchObject([{ headers: { 'cache-control': 'no-cache' } }]);
+});
+
 test('an error status is unreachable', async () => {
   host.failOnce(faults.httpError(503), CATALOG);
   await expect(fetchCatalog()).rejects.toThrow('unreachable');

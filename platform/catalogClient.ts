@@ -3,6 +3,9 @@ import { isSecureUrl, resolveUrl } from '@/lib/urls';
 
 const TIMEOUT_MS = 15_000;
 const MAX_BYTES = 20_000_000;
+/** Expo's fetch has an HTTP cache but ignores `cache`. In a browser, the header would force a preflight. */
+const FRESH: RequestInit =
+  process.env.EXPO_OS === 'web' ? { cache: 'no-cache' } : { headers: { 'Cache-Control': 'no-cache' } };
 
 /** The body as text. Stops reading as soon as it passes the limit. */
 async function readBody(response: Response): Promise<string> {
@@ -31,7 +34,7 @@ export function createCatalogClient(address: string, trustedOrigin?: string): Ca
       const request = new AbortController();
       const timer = setTimeout(() => request.abort(), TIMEOUT_MS);
       try {
-        const response = await fetch(url, { signal: request.signal, cache: 'no-cache', credentials: 'omit' });
+        const response = await fetch(url, { ...FRESH, signal: request.signal, credentials: 'omit' });
         if (!response.ok) throw new CatalogError('unreachable');
         if (!isSecureUrl(response.url, url)) throw new CatalogError('insecure');
         return { url: response.url, body: await readBody(response) };
