@@ -48,6 +48,17 @@ describe('the startup scan', () => {
     expect(device.link.tries).toBe(1);
   });
 
+  test('finishes archives that were still waiting for the app to come back on screen', async () => {
+    const ids = ['a', 'b', 'c'];
+    const device = await deviceWith(ids.map((id) => ({ id, format: 'rar' })));
+    device.services.extractor.measure = () => new Promise(() => {});
+    await device.downloads.download(ids);
+    await until(() => device.downloads.summary().arrived === 3);
+    await device.launch();
+    for (const id of ids) await device.reach(id, 'ready');
+    expect(device.link.tries).toBe(3);
+  });
+
   test('clears orphaned temporary files, and nothing that it did not make', async () => {
     const device = await deviceHolding('a');
     const foreign = 'external/books/My scans/1.pdf';

@@ -15,10 +15,11 @@ async function unpack(services: Services, job: Job, place: Place): Promise<FileR
   const archive = fileOf(place, 'partial');
   const outDir = fileOf(place, 'unpacked');
   job.throwIfInterrupted();
+  // A phone's engine answers only while the app is on screen. A kill during that wait cuts no extraction.
+  const declared = await extractor.measure(archive);
   await shelfOf(services).apply(place.source, { type: 'extract' });
   job.enter('extracting');
   await files.remove(outDir);
-  const declared = await extractor.measure(archive);
   const stillNeeded = () => Math.ceil(declared * (1 - job.unpacked));
   await spaceOf(services).reserve(place.source.id, place.root, stillNeeded);
   job.throwIfInterrupted();

@@ -10,6 +10,8 @@ export interface QueueSummary {
   active: number;
   /** Of the active books, those being downloaded, checked or extracted now. */
   running: number;
+  /** Of the running books, those whose every byte has come. */
+  arrived: number;
   /** Waiting for Resume. */
   paused: number;
   /** Failed or corrupt, and waiting for Retry. Not counted in the bytes. */
@@ -28,7 +30,7 @@ export function createSummariser(
 ) {
   const batch = new Set<string>();
   return (books: readonly LocalBook[]): QueueSummary => {
-    const counts = { active: 0, running: 0, paused: 0, failed: 0, finished: 0 };
+    const counts = { active: 0, running: 0, arrived: 0, paused: 0, failed: 0, finished: 0 };
     const bytes = { bytesDone: 0, bytesTotal: 0, bytesPerSecond: 0 };
     let bytesLeft = 0;
     for (const book of books) {
@@ -49,6 +51,7 @@ export function createSummariser(
       const live = active ? progress.get(bookId) : undefined;
       const bytesDone = Math.min(live?.bytesDone ?? book.bytesDone, source.sizeBytes);
       if (live) counts.running++;
+      if (live && live.phase !== 'downloading') counts.arrived++;
       if (active) bytesLeft += source.sizeBytes - bytesDone;
       bytes.bytesDone += bytesDone;
       bytes.bytesTotal += source.sizeBytes;

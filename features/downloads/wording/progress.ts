@@ -40,9 +40,9 @@ export function queueHeadline({ active, running, paused }: QueueSummary, state: 
   return state === 'queued' || running > 0 ? listText('downloading', { count: active }) : bookText(state);
 }
 
-/** The system notification. Null once no book would go on without a tap. */
+/** The system notification. Null once nothing is left to fetch: off screen, what remains only waits. */
 export function noticeOf(summary: QueueSummary, state: QueueState): ProgressNotice | null {
-  if (summary.active === 0) return null;
+  if (summary.active === summary.arrived) return null;
   const percent = percentOf(summary.bytesDone, summary.bytesTotal);
   const amount = listText('percentOf', { percent, total: formatBytes(summary.bytesTotal) });
   return {

@@ -3,7 +3,15 @@ import { PROBLEMS } from '../lib/problems';
 import { causeOf, explain } from './problem';
 import { nextTry, noticeOf, percentOf, timeLeft } from './progress';
 
-const BUSY = { active: 2, running: 2, paused: 0, bytesDone: 12e6, bytesTotal: 48e6, secondsLeft: 40 };
+const BUSY = {
+  active: 2,
+  running: 2,
+  arrived: 0,
+  paused: 0,
+  bytesDone: 12e6,
+  bytesTotal: 48e6,
+  secondsLeft: 40,
+};
 
 afterEach(() => i18n.changeLanguage('en'));
 
@@ -35,4 +43,6 @@ test('the notification says what the queue does or waits for, and ends with its 
   });
   expect(noticeOf({ ...BUSY, running: 0 }, 'waiting_wifi').title).toBe('Waiting for Wi-Fi');
   expect(noticeOf({ ...BUSY, active: 0, running: 0, paused: 2 }, 'queued')).toBeNull();
+  expect(noticeOf({ ...BUSY, arrived: 1 }, 'queued')).not.toBeNull();
+  expect(noticeOf({ ...BUSY, arrived: 2 }, 'queued')).toBeNull();
 });
