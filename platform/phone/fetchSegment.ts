@@ -1,7 +1,7 @@
 import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
 import { TransferError, type RangeRequest, type ReplyHead } from '@/lib/services';
 import { disk } from './disk';
-import { toUri } from './uris';
+import { toStrictUrl, toUri } from './uris';
 
 /** An error page can be longer than a small book, and must still reach the judge. */
 const SLACK_BYTES = 1_000_000;
@@ -36,7 +36,7 @@ export function fetchSegment(request: RangeRequest, segment: string): Promise<Ar
       headers: 'Range' in headers ? { ...headers, 'Accept-Encoding': 'identity' } : headers,
       sessionType: background ? FileSystemSessionType.BACKGROUND : FileSystemSessionType.FOREGROUND,
     };
-    const task = createDownloadResumable(url, toUri(segment), options, (progress) => {
+    const task = createDownloadResumable(toStrictUrl(url), toUri(segment), options, (progress) => {
       const { totalBytesWritten: received, totalBytesExpectedToWrite: length } = progress;
       cutHead = { status: null, headers: length < 0 ? {} : { 'content-length': String(length) } };
       if (received > maxSize + SLACK_BYTES) stop('overlong');

@@ -34,6 +34,12 @@ describe('on a phone', () => {
     ]);
   });
 
+  test('an address leaves iOS nothing to escape, which would escape its spaces twice', async () => {
+    await request(rig, { size: 9 }, { url: `${rig.server}/Math%20[1|2].pdf?script={%22size%22:9}` });
+
+    expect(tasks.at(-1).url).toBe(`${rig.server}/Math%20%5B1%7C2%5D.pdf?script=%7B%22size%22:9%7D`);
+  });
+
   test('a cut body is judged by its declared length, where the system keeps it', async () => {
     const judge = jest.fn(() => ({ action: 'discard' }));
     const { failure } = await stalled(rig, { judge });

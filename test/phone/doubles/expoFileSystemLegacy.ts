@@ -42,6 +42,7 @@ export function createDownloadResumable(url, uri, options, onProgress) {
   }
 
   const task = {
+    url,
     options,
     listening: false,
     /** Makes the native cancel throw, and the download go on. */
