@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services, Volumes } from '@/lib/services';
 import { createCatalogClient } from './catalogClient';
 import { createEngine } from './engine';
 import { createIo, createVolumes } from './io';
+import { keyValue } from './keyValue';
 import { createMedia } from './media';
 import { createSpeech } from './speech';
 
@@ -17,7 +17,7 @@ interface ServiceOptions {
 export function createServices({ catalogUrl, volumes = createVolumes() }: ServiceOptions): Services {
   const io = createIo(volumes);
   return {
-    keyValue: AsyncStorage,
+    keyValue,
     catalog: catalogUrl ? createCatalogClient(catalogUrl) : null,
     volumes,
     speech: createSpeech(),
