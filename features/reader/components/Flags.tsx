@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { ReadyBook } from '@/features/downloads';
 import { useInkedPages } from '@/features/ink';
 import { useNoteCounts } from '@/features/notes';
+import { useCommonText } from '@/lib/i18n';
 import { Button } from '@/shared';
 import { space } from '@/theme';
 import { useText } from '../strings';
@@ -13,7 +14,7 @@ interface FlagProps {
 
 /** Shows on a page that has notes. */
 export function NotesFlag({ book, page, onPress }: FlagProps & { page: number }) {
-  const t = useText();
+  const common = useCommonText();
   const count = useNoteCounts(book.bookId).get(page);
   if (!count) return null;
   return (
@@ -22,7 +23,7 @@ export function NotesFlag({ book, page, onPress }: FlagProps & { page: number })
       tone="accent"
       icon="file-text"
       label={String(count)}
-      aria-label={t('notes', { count })}
+      aria-label={`${common('notes')}: ${count}`}
       onPress={onPress}
       style={styles.tight}
     />
