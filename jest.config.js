@@ -17,6 +17,8 @@ const phone = (system) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest would leave one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

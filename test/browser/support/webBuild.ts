@@ -15,8 +15,8 @@ const SOURCES = [
   ...['index.ts', 'start.tsx', 'public/index.html', 'app.json', 'metro.config.js', 'package-lock.json'],
 ];
 const ENTRIES = {
-  production: { project: '.', sources: SOURCES },
-  dev: { project: 'dev', sources: [...SOURCES, 'dev'] },
+  production: { project: '.', sources: SOURCES, flags: [] },
+  dev: { project: 'dev', sources: [...SOURCES, 'dev'], flags: ['--no-minify'] },
 };
 
 /** The file whose presence says that the build was made from the sources as they are now. */
@@ -25,7 +25,7 @@ const stampOf = (entry: Entry) => join(BUILDS, entry, `.${fingerprint(ENTRIES[en
 async function exportWeb(entry: Entry, folder: string): Promise<void> {
   const stamp = stampOf(entry);
   await buildAssets();
-  await expo(['export', '--platform', 'web', '--output-dir', folder], {
+  await expo(['export', '--platform', 'web', '--output-dir', folder, ...ENTRIES[entry].flags], {
     cwd: join(ROOT, ENTRIES[entry].project),
     env: { EXPO_PUBLIC_CATALOG_URL: `${HOST_PREFIX}/catalog.json` },
   });
