@@ -30,7 +30,6 @@ export const settingsOf = perApp(({ keyValue }) => {
       table.update(RECORD_ID, (current) => ({ ...(current ?? DEFAULTS), ...patch })),
   };
 });
-export type SettingsStore = ReturnType<typeof settingsOf>;
 
 export function useSetting<K extends keyof Settings>(key: K): Settings[K] {
   const settings = settingsOf(useServices());

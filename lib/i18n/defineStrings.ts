@@ -5,7 +5,7 @@ type PluralForm = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
 type Stem<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
 type ArabicKey<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? `${Base}_${PluralForm}` : Key;
 
-export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
 
 /**
  * Registers a feature's strings. The types demand an Arabic text for each English one, and all six

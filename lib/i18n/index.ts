@@ -1,5 +1,5 @@
 export { commonText, useCommonText } from './common';
-export { defineStrings, type Translate } from './defineStrings';
+export { defineStrings } from './defineStrings';
 export { directionOf, hasArabic, withoutIsolates } from './direction';
 export { formatBytes, formatClock, formatDate, formatGrade, joinFacts, MB } from './format';
 export { currentLanguage, i18n, type Language } from './instance';

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '../services';
 import { KEY_PREFIX } from './keys';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const FORMAT_KEY = `${KEY_PREFIX}format`;
 
 export class NewerFormatError extends Error {
