@@ -41,7 +41,7 @@ export const { useText } = defineStrings(
     place: 'صفحة {{page}} من {{total}}',
     percent: '{{percent}}%',
     newEdition: 'طبعة جديدة',
-    missing: 'غير متاح',
+    missing: 'مفقود',
     cardOut: 'بعض الكتب على بطاقة الذاكرة. أعد البطاقة لتقرأها أو تبحث فيها.',
   },
 );

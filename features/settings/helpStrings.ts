@@ -31,7 +31,7 @@ export const { useText: useHelpText } = defineStrings(
     reading: 'Reading',
     ink: 'How do I write on a page?',
     inkAnswer:
-      'Open the tools from the capsule under the page, then choose the pen or highlighter. One finger draws; two fingers move and zoom. Ink is saved when you tap Save or turn the page.',
+      'Tap the pencil beside the page number, then choose Pen or Highlighter. One finger draws; two fingers move and zoom. Ink is saved when you tap Save or turn the page.',
     search: 'Why does search find nothing in some books?',
     searchAnswer:
       'A scanned book holds pictures of its pages, with no text to search or read aloud. A book you have just downloaded also takes a moment to become searchable.',
@@ -45,7 +45,7 @@ export const { useText: useHelpText } = defineStrings(
       'With the camera: the pages you turn, what you draw, your face and your voice. With the microphone only: your voice and a picture of the page. It stops and is kept after 30 minutes, when storage runs low, or when you leave the app.',
     share: 'How do I put a lesson on YouTube?',
     shareAnswer:
-      'Open the recording in Notes, tap Share and choose the YouTube app. Kurrasa never signs in for you. Afterwards you can edit the note and paste the video’s link into it.',
+      'Open the recording in Notes, tap Share and choose the YouTube app. It takes only lessons recorded with the camera. Kurrasa never signs in for you. Afterwards you can edit the note and paste the video’s link into it.',
 
     device: 'Storage and privacy',
     card: 'How do I keep books on my SD card?',
@@ -64,13 +64,13 @@ export const { useText: useHelpText } = defineStrings(
       'لا. ما نُزّل يبقى محفوظًا حتى لو أُعيد تشغيل الهاتف. يُستأنف التنزيل بعد ثوانٍ من عودة الاتصال، أو فورًا عند الضغط على «استئناف».',
     data: 'كيف أوفّر بيانات الجوال؟',
     dataAnswer:
-      'فعّل «عبر Wi-Fi فقط» في الإعدادات لتنتظر التنزيلات الشبكة اللاسلكية. الكتاب المنزّل لا يستهلك أي بيانات، والمحاكاة وحدها تحتاج إلى اتصال دائمًا.',
+      'فعّل «عبر Wi-Fi فقط» في الإعدادات لتنتظر التنزيلات شبكة Wi-Fi. الكتاب المنزّل لا يستهلك أي بيانات، والمحاكاة وحدها تحتاج إلى اتصال دائمًا.',
     space: 'لماذا يحتاج الكتاب إلى مساحة أكبر من حجمه؟',
     spaceAnswer:
       'تصل بعض الكتب مضغوطة. وأثناء فك الضغط يكون الملف المضغوط والكتاب معًا على هاتفك، ثم يُحذف الملف المضغوط مباشرة.',
     corrupt: 'ما معنى «تالف»؟',
     corruptAnswer:
-      'الملف معطوب أو يتعذّر فتحه، والسبب مذكور تحت اسمه في التنزيلات. اضغط «إعادة المحاولة» لتنزيله من جديد أو احذفه، وستبقى ملاحظاتك وكتاباتك في الحالتين. إن تكرر ذلك كل مرة فالخلل في ملف الوزارة نفسه، فأخبر مدرستك.',
+      'الملف معطوب أو يتعذّر فتحه، والسبب مذكور تحت اسمه في التنزيلات. اضغط «إعادة المحاولة» لتنزيله من جديد أو احذفه، وستبقى ملاحظاتك وكتاباتك في الحالتين. إن تكرر ذلك كل مرة فالخلل في ملف الوزارة نفسه، فأبلغ مدرستك.',
     edition: 'ماذا يحدث لملاحظاتي عند تحديث الكتاب؟',
     editionAnswer:
       'تبقى الملاحظات والكتابات على أرقام الصفحات نفسها. وإن كانت الطبعة الجديدة أقصر فيُحفظ ما بعد نهايتها مع تنبيه. يمكنك قراءة الطبعة القديمة إلى أن تجهز الجديدة.',
@@ -78,11 +78,11 @@ export const { useText: useHelpText } = defineStrings(
     reading: 'القراءة',
     ink: 'كيف أكتب على الصفحة؟',
     inkAnswer:
-      'افتح الأدوات من الشريط أسفل الصفحة، ثم اختر القلم أو قلم التظليل. ارسم بإصبع واحد، وحرّك وكبّر بإصبعين. تُحفظ الكتابة عند الضغط على «حفظ» أو قلب الصفحة.',
+      'اضغط رمز القلم بجانب رقم الصفحة، ثم اختر «قلم» أو «قلم تظليل». ارسم بإصبع واحد، وحرّك وكبّر بإصبعين. تُحفظ كتاباتك عند الضغط على «حفظ» أو قلب الصفحة.',
     search: 'لماذا لا يجد البحث شيئًا في بعض الكتب؟',
     searchAnswer:
       'الكتاب الممسوح ضوئيًا صور لصفحاته، وليس فيه نص للبحث أو للقراءة الصوتية. كما يحتاج الكتاب المنزّل حديثًا إلى لحظات حتى يصبح قابلًا للبحث.',
-    aloud: 'أين القراءة بصوت عالٍ؟',
+    aloud: 'أين أجد القراءة الصوتية؟',
     aloudAnswer:
       'في أدوات كتب اللغة الإنجليزية للصفوف 10 و11 و12. وهي تستخدم الصوت الإنجليزي في هاتفك، فإن لم تسمع شيئًا فثبّته من «تحويل النص إلى كلام» في إعدادات الهاتف.',
 
@@ -92,14 +92,14 @@ export const { useText: useHelpText } = defineStrings(
       'مع الكاميرا: الصفحات التي تقلبها وما ترسمه ووجهك وصوتك. ومع الميكروفون وحده: صوتك وصورة للصفحة. يتوقف التسجيل ويُحفظ بعد 30 دقيقة، أو عند قرب امتلاء المساحة، أو عند مغادرة التطبيق.',
     share: 'كيف أنشر درسًا على يوتيوب؟',
     shareAnswer:
-      'افتح التسجيل في الملاحظات واضغط «مشاركة» ثم اختر تطبيق يوتيوب. لا تسجّل كرّاسة الدخول نيابة عنك. يمكنك بعد ذلك تعديل الملاحظة ولصق رابط الفيديو فيها.',
+      'افتح التسجيل في الملاحظات واضغط «مشاركة» ثم اختر تطبيق يوتيوب، وهو لا يقبل إلا الدروس المسجّلة بالكاميرا. لا تسجّل كرّاسة الدخول نيابة عنك. يمكنك بعد ذلك تعديل الملاحظة ولصق رابط الفيديو فيها.',
 
     device: 'التخزين والخصوصية',
     card: 'كيف أحفظ الكتب على بطاقة الذاكرة؟',
     cardAnswer:
-      'ضع البطاقة في هاتف أندرويد، ثم اختر التخزين الخارجي في الإعدادات. يُنسخ كل كتاب ويُفحص قبل حذف الأصل.',
-    missing: 'لماذا يظهر الكتاب «مفقودًا»؟',
-    missingAnswer: 'لأنه على بطاقة ذاكرة ليست في الهاتف الآن. أعد البطاقة ليعود الكتاب.',
+      'ضع البطاقة في هاتف أندرويد، ثم اختر «خارجي» تحت «مكان التخزين» في الإعدادات. يُنسخ كل كتاب ويُفحص قبل حذف الأصل.',
+    missing: 'ما معنى «مفقود»؟',
+    missingAnswer: 'الكتاب على بطاقة ذاكرة ليست في الهاتف الآن. أعد البطاقة ليعود الكتاب.',
     privacy: 'من يستطيع رؤية ملاحظاتي؟',
     privacyAnswer:
       'من يستخدم هذا الجهاز فقط. ليس في كرّاسة حسابات، ولا ترسل عملك إلى أي جهة. قد تشمل النسخة الاحتياطية للهاتف ملاحظاتك دون كتبك. وإزالة التطبيق تحذف كل ما فيه.',

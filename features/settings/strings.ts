@@ -44,7 +44,7 @@ export const { useText } = defineStrings(
     help: 'المساعدة',
     licences: 'الشكر والتراخيص',
     licencesDetail: 'يستعين التطبيق بـ UnRAR وPDFium ومحاكاة PhET وغيرها.',
-    thanks: 'مع الشكر',
+    thanks: 'شكر خاص',
     packages: 'حزم مفتوحة المصدر',
     version: 'كرّاسة {{version}}',
   },

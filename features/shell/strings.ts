@@ -21,7 +21,7 @@ export const { useText } = defineStrings(
     tabWithCount: '{{tab}}، {{total}} قيد التنزيل',
     crashTitle: 'حدث خطأ غير متوقع',
     crashMessage: 'كتبك وملاحظاتك المحفوظة ما زالت على هذا الجهاز.',
-    toLibrary: 'الذهاب إلى المكتبة',
+    toLibrary: 'الانتقال إلى المكتبة',
     notFoundTitle: 'هذه الصفحة غير موجودة',
     notFoundMessage: 'قد يكون الرابط خاطئًا أو قديمًا.',
     newerTitle: 'حدّث كرّاسة للمتابعة',

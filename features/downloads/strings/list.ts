@@ -96,10 +96,11 @@ export const { text: listText, useText: useListText } = defineStrings(
     downloadAll: 'تنزيل الكل ({{size}})',
     pauseAll: 'إيقاف الكل',
     resumeAll: 'استئناف الكل',
-    toLibrary: 'الذهاب إلى المكتبة',
+    toLibrary: 'الانتقال إلى المكتبة',
 
-    mobileTitle: 'تنزيل {{size}} عبر بيانات الجوال؟',
-    mobileMessage: 'لست على شبكة Wi-Fi، وقد يكلّفك ذلك مالًا. الانتظار يفعّل خيار «عبر Wi-Fi فقط» في الإعدادات.',
+    mobileTitle: 'هل تريد تنزيل {{size}} عبر بيانات الجوال؟',
+    mobileMessage:
+      'لست على شبكة Wi-Fi، وقد يُخصم ذلك من رصيدك. الانتظار يفعّل خيار «عبر Wi-Fi فقط» في الإعدادات.',
     useMobile: 'التنزيل الآن',
     waitForWifi: 'انتظار Wi-Fi',
 
@@ -124,7 +125,7 @@ export const { text: listText, useText: useListText } = defineStrings(
     not_configuredMessage: 'لا يمكنها عرض أي كتاب. اطلب من مدرستك نسخة الوزارة من كرّاسة.',
     insecure: 'عنوان قائمة الكتب غير آمن',
     insecureMessage: 'لا تجلب كرّاسة الكتب إلا عبر HTTPS. اطلب من مدرستك نسخة الوزارة من التطبيق.',
-    noBooks: 'لا كتب لهذا الصف',
+    noBooks: 'لا توجد كتب لهذا الصف',
     noBooksMessage: 'لم تُدرج له كتب بعد. تحقق لاحقًا أو اختر صفًّا آخر.',
     nothingNew: 'لا جديد',
     nothingNewMessage: 'تظهر هنا الكتب الجديدة والطبعات الأحدث من كتبك.',

@@ -1,7 +1,7 @@
 import { PaintStyle, Skia, StrokeCap, StrokeJoin, type SkCanvas } from '@shopify/react-native-skia';
 import { SHAPE_PAGE_WIDTH, type Shape } from '../lib/shapes';
 
-const HIGHLIGHTER_OPACITY = 0.35;
+const HIGHLIGHTER_OPACITY = 0.28;
 
 function paintShapes(canvas: SkCanvas, shapes: readonly Shape[]): void {
   'worklet';

@@ -66,7 +66,7 @@ test('a tap leaves a dot, highlights stay even and legible, and erasing can be u
       [0.7, 0.5],
     );
     expect([crossed, doubled]).toEqual([once, once]);
-    expect(Math.max(...print)).toBeLessThan(100);
+    expect(Math.max(...print)).toBeLessThan(80);
   }).toPass({ timeout: 30_000 });
 
   await reader.press('Eraser');
@@ -129,12 +129,12 @@ test('an open book follows its update, and ink beyond the new end can be seen an
   update.release();
   await reader.expectPage(1);
 
-  await reader.press('Orphaned marks');
+  await reader.press('Orphaned ink');
   await page.getByRole('button', { name: /Page 2.*Orphaned/ }).click();
   const redPixels = async () =>
     readPixels(await page.getByTestId('orphan-page').screenshot()).find('#E02424', 50).length;
   await expect.poll(redPixels).toBeGreaterThan(100);
-  await reader.press('Delete marks', 'Delete');
+  await reader.press('Delete ink', 'Delete');
   await expect(page.getByText('Nothing marked yet')).toBeVisible();
   expect(await app.records('ink')).toEqual({});
 });
