@@ -26,7 +26,13 @@ export function ToolButton({ icon, label, name = label, chosen, ...tap }: ToolBu
       {...tap}
     >
       <View style={styles.icon}>{icon}</View>
-      <Text variant="caption" color={chosen ? 'accent' : 'text'} align="center" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color={chosen ? 'accent' : 'text'}
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Text>
     </Tap>

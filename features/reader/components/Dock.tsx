@@ -15,6 +15,7 @@ const styles = StyleSheet.create({
     width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'center',
     rowGap: space.sm,
     columnGap: space.xs,

@@ -12,6 +12,8 @@ export interface Scene {
   page: number;
   /** The page's size when not magnified. */
   paper: Size;
+  /** Under 1 while the page is shown smaller than that, to stay clear of the open tools. */
+  fit?: number;
   /** The part of the screen that no bar covers. Any part of the page can be brought into it. */
   frame: Rect;
 }
@@ -24,23 +26,23 @@ export function clamp(value: number, least: number, most: number): number {
 /** The nearest zoom that the scene allows. */
 export function confine(scene: Scene, zoom: Zoom): Zoom {
   'worklet';
-  const { page, paper, frame } = scene;
+  const { page, paper, frame, fit = 1 } = scene;
   const { scale, x, y } = zoom.page === page ? zoom : NO_ZOOM;
   return {
     page,
     scale,
-    x: clamp(x, 0, paper.width * scale - frame.width),
-    y: clamp(y, 0, paper.height * scale - frame.height),
+    x: clamp(x, 0, paper.width * fit * scale - frame.width),
+    y: clamp(y, 0, paper.height * fit * scale - frame.height),
   };
 }
 
 /** Where the page lies on the screen. It is centred along a side that fits its frame. */
 export function placePage(scene: Scene, zoom: Zoom): Rect {
   'worklet';
-  const { paper, frame } = scene;
+  const { paper, frame, fit = 1 } = scene;
   const { scale, x, y } = confine(scene, zoom);
-  const width = paper.width * scale;
-  const height = paper.height * scale;
+  const width = paper.width * fit * scale;
+  const height = paper.height * fit * scale;
   return {
     x: frame.x - x + Math.max(0, Math.floor((frame.width - width) / 2)),
     y: frame.y - y + Math.max(0, Math.floor((frame.height - height) / 2)),

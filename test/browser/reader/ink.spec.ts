@@ -22,6 +22,12 @@ test('acceptance 6: red and blue strokes are there after saving and reopening', 
 
   await app.open('/reader/book');
   await reader.expectHues([0.5, 0.3, 'red'], [0.5, 0.4, 'white'], [0.5, 0.5, 'blue']);
+
+  // On a small phone the open tools leave the foot of the page free to write on.
+  await page.setViewportSize({ width: 320, height: 568 });
+  await reader.press('Tools', 'Red', 'Thick');
+  await reader.drag(...across(0.9));
+  await reader.expectHues([0.5, 0.9, 'red']);
 });
 
 test('acceptance 7: a snapshot of page 12 holds the whole page and its strokes', async ({

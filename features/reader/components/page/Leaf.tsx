@@ -65,6 +65,7 @@ export function Leaf({ bookId, scene, camera, stride, drawing, children }: LeafP
 }
 
 const useStyles = themedStyles((colors) => ({
-  leaf: { position: 'absolute', top: 0, left: 0, backgroundColor: colors.page },
+  // The hidden back face gives it a layer of its own, or Chromium leaves its ghost when the window grows.
+  leaf: { position: 'absolute', top: 0, left: 0, backgroundColor: colors.page, backfaceVisibility: 'hidden' },
   over: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 }));
