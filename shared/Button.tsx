@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    // Round ends would cut into a label of two lines.
+    borderRadius: radius.sheet + space.sm,
   },
   compact: { minHeight: size.target, paddingHorizontal: space.lg },
   label: { flexShrink: 1 },

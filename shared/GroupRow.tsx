@@ -11,6 +11,8 @@ interface GroupRowProps extends Omit<TapProps, 'children'> {
   icon?: IconName;
   detail?: string;
   value?: string;
+  /** A small control in the value's place. It drops under a label that needs the room. */
+  control?: ReactNode;
   danger?: boolean;
   /** Replaces the chevron of a row that can be pressed; null shows nothing. */
   end?: ReactNode;
@@ -18,7 +20,17 @@ interface GroupRowProps extends Omit<TapProps, 'children'> {
   children?: ReactNode;
 }
 
-export function GroupRow({ label, icon, detail, value, danger, end, children, ...tap }: GroupRowProps) {
+export function GroupRow({
+  label,
+  icon,
+  detail,
+  value,
+  control,
+  danger,
+  end,
+  children,
+  ...tap
+}: GroupRowProps) {
   const chevron = tap.onPress && <Icon name="chevron-right" size={18} color="muted" mirrored />;
   const content = (
     <>
@@ -34,6 +46,7 @@ export function GroupRow({ label, icon, detail, value, danger, end, children, ..
                 {value}
               </Text>
             )}
+            {control}
           </View>
           {detail && (
             <Text variant="small" color="muted">

@@ -7,6 +7,7 @@ import { size, space, themedStyles } from '@/theme';
 import { BackArrow } from './BackArrow';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsShort } from './useIsShort';
 
 /** True for screens under the floating tab bar. */
 export const InTabsContext = createContext(false);
@@ -38,15 +39,16 @@ export function Screen({ title, subtitle, actions, maxWidth, children }: ScreenP
   const t = useCommonText();
   const styles = useStyles();
   const inTabs = useContext(InTabsContext);
+  const short = useIsShort();
   const { top } = useSafeAreaInsets();
   const { paddingHorizontal } = useContentFrame(maxWidth).padding;
   return (
     <View role="main" style={[styles.screen, { paddingTop: top }]}>
-      <View style={[styles.header, { paddingHorizontal }]}>
+      <View style={[styles.header, short && styles.tight, { paddingHorizontal }]}>
         {!inTabs && <BackArrow />}
         <View style={styles.titles}>
           <Text
-            variant={inTabs ? 'display' : 'title'}
+            variant={inTabs && !short ? 'display' : 'title'}
             role="heading"
             numberOfLines={inTabs ? 1 : 2}
             maxFontSizeMultiplier={1.2}
@@ -54,7 +56,7 @@ export function Screen({ title, subtitle, actions, maxWidth, children }: ScreenP
             {title}
           </Text>
           {subtitle && (
-            <Text variant="small" color="muted" numberOfLines={1}>
+            <Text variant="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           )}
@@ -90,6 +92,7 @@ export function ScrollScreen({ children, ...screen }: ScreenProps) {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.lg },
+  tight: { gap: space.sm, paddingVertical: space.sm },
   titles: { flex: 1 },
   blocks: { flexGrow: 1, gap: space.xl },
 }));

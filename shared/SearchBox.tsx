@@ -20,6 +20,7 @@ export function SearchBox(props: InputProps & { placeholder: string }) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
+        maxFontSizeMultiplier={1.5}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={styles.input}

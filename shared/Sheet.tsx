@@ -10,6 +10,7 @@ import { useCommonText } from '@/lib/i18n';
 import { motion, radius, size, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsShort } from './useIsShort';
 import { useBackKey } from './useBackKey';
 
 interface SheetProps {
@@ -17,7 +18,7 @@ interface SheetProps {
   subtitle?: string;
   /** Asked for by the close button, the backdrop, a pull down and the back key. */
   onClose(): void;
-  /** Stays in view under the scrolling content, above the keyboard. */
+  /** Stays in view under the scrolling content, above the keyboard. On a short screen it scrolls too. */
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself; the sheet then takes its full height. */
   scroll?: boolean;
@@ -53,6 +54,7 @@ function Panel({ title, subtitle, onClose, footer, scroll = true, children }: Sh
   const t = useCommonText();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const pinned = !useIsShort() || !scroll || !children;
   const id = useId();
   const covered = useCoveredBySheet(id);
   const offset = useSharedValue(RISE);
@@ -100,7 +102,7 @@ function Panel({ title, subtitle, onClose, footer, scroll = true, children }: Sh
                     {title}
                   </Text>
                   {subtitle && (
-                    <Text variant="small" color="muted" numberOfLines={2}>
+                    <Text variant="small" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                       {subtitle}
                     </Text>
                   )}
@@ -117,12 +119,13 @@ function Panel({ title, subtitle, onClose, footer, scroll = true, children }: Sh
                 keyboardShouldPersistTaps="handled"
               >
                 {children}
+                {!pinned && footer && <View style={styles.footer}>{footer}</View>}
               </ScrollView>
             )
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+          {pinned && footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

@@ -24,3 +24,4 @@ export { Text } from './Text';
 export { showFailure, toast, TOAST_MS, ToastHost } from './toast';
 export { Toggle } from './Toggle';
 export { useBackKey } from './useBackKey';
+export { useCardColumns } from './useCardColumns';

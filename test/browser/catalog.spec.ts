@@ -40,6 +40,6 @@ test('with no catalog yet, or no books for the grade, the tab says so', async ({
   await expect(page.getByText('No catalog yet')).toBeVisible();
 
   host.setOffline(false);
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('No books for this grade')).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import { useSelector } from '@legendapp/state/react';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { catalogOf } from '@/features/catalog';
 import { formatGrade, useCommonText } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { useSetting } from '@/lib/settings';
-import { IconButton, Overline, Screen, Segments, useContentFrame } from '@/shared';
+import { IconButton, Overline, Screen, Segments, useCardColumns } from '@/shared';
 import { size, space } from '@/theme';
 import { BookOptions } from '../components/BookOptions';
 import { BookRow } from '../components/BookRow';
@@ -16,9 +16,6 @@ import { SummaryCard } from '../components/SummaryCard';
 import { useCatalogRefresh } from '../hooks/useCatalogRefresh';
 import { OTHER_GRADES, useListedBooks } from '../hooks/useListedBooks';
 import { useListText } from '../strings/list';
-
-const GUTTER = space.md;
-const TWO_COLUMNS_FROM = 700;
 
 const keyOf = (row: string) => `row:${row}`;
 const typeOf = (row: string) => (row === OTHER_GRADES ? 'heading' : 'book');
@@ -34,8 +31,7 @@ export function DownloadsView() {
   const catalog = catalogOf(useServices());
   const known = useSelector(() => catalog.isKnown());
   const gradeId = useSetting('gradeId');
-  const { width, padding } = useContentFrame(size.grid);
-  const columns = width / useWindowDimensions().fontScale < TWO_COLUMNS_FROM ? 1 : 2;
+  const columns = useCardColumns();
   const { refreshing, refresh } = useCatalogRefresh();
   const { tab, chooseTab, bookIds, rows, newCount } = useListedBooks(gradeId);
   const [optionsFor, setOptionsFor] = useState<string | null>(null);
@@ -92,23 +88,19 @@ export function DownloadsView() {
       }
     >
       <FlashList
+        key={columns.numColumns}
+        {...columns}
         testID="downloads-list"
         data={rows}
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        numColumns={columns}
         overrideItemLayout={spanOf}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={rows.length === 0 && styles.fill}
+        ListHeaderComponentStyle={[columns.ListHeaderComponentStyle, rows.length === 0 && styles.fill]}
         maintainVisibleContentPosition={STAY_PUT}
         refreshing={refreshing}
         onRefresh={refresh}
-        contentContainerStyle={{
-          ...styles.fill,
-          ...padding,
-          paddingHorizontal: padding.paddingHorizontal - GUTTER / 2,
-        }}
       />
       {optionsFor !== null && <BookOptions bookId={optionsFor} onClose={() => setOptionsFor(null)} />}
     </Screen>
@@ -117,7 +109,7 @@ export function DownloadsView() {
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  header: { flexGrow: 1, gap: GUTTER, paddingBottom: GUTTER, paddingHorizontal: GUTTER / 2 },
-  cell: { flexGrow: 1, paddingBottom: GUTTER, paddingHorizontal: GUTTER / 2 },
-  heading: { paddingTop: space.md, paddingBottom: space.sm, paddingHorizontal: GUTTER / 2 },
+  header: { flexGrow: 1, gap: space.md, paddingBottom: space.md },
+  cell: { flexGrow: 1, paddingBottom: space.md },
+  heading: { paddingTop: space.md, paddingBottom: space.sm },
 });

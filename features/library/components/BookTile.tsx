@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   words: { gap: 2, paddingHorizontal: 2, paddingVertical: space.sm },
   facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   subject: { flexShrink: 1 },
-  edition: { maxWidth: '50%' },
+  edition: { flexShrink: 0, maxWidth: '50%' },
   corner: {
     position: 'absolute',
     top: 0,

@@ -32,7 +32,7 @@ function FirstPage({ book }: { book: ReadyBook }) {
   return (
     <Image
       testID="cover"
-      alt=""
+      accessibilityLabel=""
       source={{ uri, cacheKey: book.sha256 }}
       cachePolicy="memory"
       // Cropping a landscape page to this shape would cut its title off.

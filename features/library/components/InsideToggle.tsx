@@ -14,7 +14,7 @@ export function InsideToggle({ on, onChange }: { on: boolean; onChange(on: boole
       style={styles.row}
     >
       <Toggle on={on} />
-      <Text variant="label" color={on ? 'text' : 'muted'} style={styles.label}>
+      <Text variant="label" color={on ? 'text' : 'muted'} maxFontSizeMultiplier={1.5} style={styles.label}>
         {t('inside')}
       </Text>
     </Tap>

@@ -18,7 +18,7 @@ export function DayField({ label, day, onChange }: DayFieldProps) {
 
   if (Platform.OS === 'ios' && day) {
     const control = <DateTimePicker {...picker} display="compact" accessibilityLabel={label} />;
-    return <GroupRow icon="calendar" label={label} end={control} />;
+    return <GroupRow icon="calendar" label={label} control={control} />;
   }
   return (
     <GroupRow

@@ -12,6 +12,7 @@ export function DayField({ label, day, onChange }: DayFieldProps) {
       max="2999-12-31"
       onChange={(event) => onChange(event.target.value || null)}
       style={{
+        minWidth: 0,
         height: size.target,
         paddingInline: space.md,
         border: 0,
@@ -22,5 +23,5 @@ export function DayField({ label, day, onChange }: DayFieldProps) {
       }}
     />
   );
-  return <GroupRow label={label} end={control} />;
+  return <GroupRow label={label} control={control} />;
 }

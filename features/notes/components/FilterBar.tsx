@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useContentFrame } from '@/shared';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 import type { NoteFilter } from '../lib/filter';
 import { COLOR_TAGS, NOTE_TYPES, type Note } from '../lib/note';
 import { useText } from '../strings';
@@ -23,7 +23,7 @@ function booksIn(notes: readonly Note[]) {
 
 export const FilterBar = memo(function FilterBar({ notes, onChange, ...filter }: FilterBarProps) {
   const t = useText();
-  const { paddingHorizontal } = useContentFrame().padding;
+  const { paddingHorizontal } = useContentFrame(size.grid).padding;
   const books = useMemo(() => booksIn(notes), [notes]);
   return (
     <ScrollView

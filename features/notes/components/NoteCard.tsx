@@ -65,10 +65,10 @@ export const NoteCard = memo(function NoteCard({ note, onOpen }: { note: Note; o
 });
 
 const styles = StyleSheet.create({
-  card: { padding: 0, marginBottom: space.md, overflow: 'hidden' },
-  main: { flexDirection: 'row', gap: space.md, padding: space.lg },
+  card: { flexGrow: 1, padding: 0, marginBottom: space.md, overflow: 'hidden' },
+  main: { flexGrow: 1, flexDirection: 'row', gap: space.md, padding: space.lg },
   words: { flex: 1, gap: space.xs + 2 },
-  place: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  book: { flex: 1 },
+  place: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  book: { flexGrow: 1, flexBasis: 80 },
   prompt: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

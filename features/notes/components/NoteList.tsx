@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
-import { Button, EmptyState, useContentFrame } from '@/shared';
+import { Button, EmptyState, useCardColumns } from '@/shared';
 import type { NoteFilter } from '../lib/filter';
 import type { Note } from '../lib/note';
 import { useText } from '../strings';
@@ -18,13 +18,15 @@ const renderNote = ({ item }: { item: Note }) => <NoteCard note={item} />;
 
 export const NoteList = memo(function NoteList({ matches, filter, onClear }: NoteListProps) {
   const t = useText();
-  const { padding } = useContentFrame();
+  const columns = useCardColumns();
   const list = useRef<FlashListRef<Note>>(null);
 
   useEffect(() => list.current?.scrollToTop(), [filter]);
 
   return (
     <FlashList
+      key={columns.numColumns}
+      {...columns}
       ref={list}
       data={matches}
       keyExtractor={idOf}
@@ -32,7 +34,6 @@ export const NoteList = memo(function NoteList({ matches, filter, onClear }: Not
       renderItem={renderNote}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={padding}
       ListEmptyComponent={
         <EmptyState icon="search" title={t('noMatches')} message={t('noMatchesMessage')}>
           <Button tone="card" label={t('clearFilters')} onPress={onClear} />

@@ -24,7 +24,7 @@ export function Player({ file, ...lesson }: PlayerProps) {
 function Playback({ uri, picture, hasVideo }: Omit<PlayerProps, 'file'> & { uri: string }) {
   const t = useText();
   const styles = useStyles();
-  const height = Math.max(240, useWindowDimensions().height * (hasVideo ? 0.45 : 0.32));
+  const height = Math.max(180, useWindowDimensions().height * (hasVideo ? 0.45 : 0.32));
   const player = useVideoPlayer(uri, (created) => {
     created.timeUpdateEventInterval = 0.5;
   });

@@ -18,7 +18,7 @@ export function Thumbnail({ note }: { note: Note }) {
       {uri && (
         <Image
           source={uri}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={note.id}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

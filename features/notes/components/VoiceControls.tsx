@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import type { VideoPlayer } from 'expo-video';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { formatClock } from '@/lib/i18n';
 import { Card, IconButton, ProgressTrack, Text } from '@/shared';
 import { space } from '@/theme';
@@ -9,6 +9,8 @@ import { useText } from '../strings';
 const SKIP_SECONDS = 15;
 /** A player that has finished rests this close to its duration. */
 const END_SECONDS = 0.2;
+/** Playback runs left to right in Arabic too, as it does in the system's video controls. */
+const UNMIRRORED = Platform.OS === 'web' ? { dir: 'ltr' } : { style: { direction: 'ltr' } as const };
 
 /** The system's controls hide themselves over a picture, which a voice lesson does not have. */
 export function VoiceControls({ player }: { player: VideoPlayer }) {
@@ -24,35 +26,34 @@ export function VoiceControls({ player }: { player: VideoPlayer }) {
   }
 
   return (
-    <Card style={styles.card}>
-      <ProgressTrack label={t('recording')} value={position / duration} />
-      <View style={styles.row}>
-        <Text variant="caption" color="muted" style={styles.time}>
-          {formatClock(position)}
-        </Text>
-        <IconButton icon="rewind" mirrored label={t('rewind')} onPress={() => player.seekBy(-SKIP_SECONDS)} />
-        <IconButton
-          tone="solid"
-          icon={isPlaying ? 'pause' : 'play'}
-          label={t(isPlaying ? 'pause' : 'play')}
-          onPress={toggle}
-        />
-        <IconButton
-          icon="fast-forward"
-          mirrored
-          label={t('skip')}
-          onPress={() => player.seekBy(SKIP_SECONDS)}
-        />
-        <Text variant="caption" color="muted" align="end" style={styles.time}>
-          {formatClock(duration)}
-        </Text>
-      </View>
-    </Card>
+    <View {...UNMIRRORED}>
+      <Card style={styles.card}>
+        <ProgressTrack label={t('recording')} value={position / duration} />
+        <View style={styles.row}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6} style={styles.time}>
+            {formatClock(position)}
+          </Text>
+          <View style={styles.row}>
+            <IconButton icon="rewind" label={t('rewind')} onPress={() => player.seekBy(-SKIP_SECONDS)} />
+            <IconButton
+              tone="solid"
+              icon={isPlaying ? 'pause' : 'play'}
+              label={t(isPlaying ? 'pause' : 'play')}
+              onPress={toggle}
+            />
+            <IconButton icon="fast-forward" label={t('skip')} onPress={() => player.seekBy(SKIP_SECONDS)} />
+          </View>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6} style={styles.time}>
+            {formatClock(duration)}
+          </Text>
+        </View>
+      </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  time: { flex: 1, fontVariant: ['tabular-nums'] },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
+  time: { fontVariant: ['tabular-nums'] },
 });

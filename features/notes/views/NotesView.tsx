@@ -2,6 +2,7 @@ import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'rea
 import { View } from 'react-native';
 import { useCommonText } from '@/lib/i18n';
 import { Button, EmptyState, goToTab, Screen, ScrollScreen, SearchBox, useContentFrame } from '@/shared';
+import { size } from '@/theme';
 import { FilterBar } from '../components/FilterBar';
 import { NoteList } from '../components/NoteList';
 import { NotesPending } from '../components/NotesPending';
@@ -17,7 +18,7 @@ export function NotesView() {
 
   if (loaded && notes.length > 0) return <NoteBrowser notes={notes} />;
   return (
-    <ScrollScreen title={common('notes')}>
+    <ScrollScreen title={common('notes')} maxWidth={size.grid}>
       {loaded ? (
         <EmptyState icon="edit-3" title={t('empty')}>
           <Button label={t('toLibrary')} onPress={() => goToTab('library')} />
@@ -32,7 +33,7 @@ export function NotesView() {
 function NoteBrowser({ notes }: { notes: readonly Note[] }) {
   const t = useText();
   const common = useCommonText();
-  const { paddingHorizontal } = useContentFrame().padding;
+  const { paddingHorizontal } = useContentFrame(size.grid).padding;
   const [filter, setFilter] = useState(NO_FILTER);
   const change = useCallback((patch: Partial<NoteFilter>) => setFilter((now) => ({ ...now, ...patch })), []);
   const clear = useCallback(() => setFilter(NO_FILTER), []);
@@ -43,7 +44,7 @@ function NoteBrowser({ notes }: { notes: readonly Note[] }) {
   useEffect(() => prepareSearch(notes), [notes]);
 
   return (
-    <Screen title={common('notes')} subtitle={t('count', { count: matches.length })}>
+    <Screen title={common('notes')} maxWidth={size.grid} subtitle={t('count', { count: matches.length })}>
       <View style={{ paddingHorizontal }}>
         <SearchBox
           testID="notes-search"

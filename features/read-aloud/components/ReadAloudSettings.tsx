@@ -46,7 +46,7 @@ export function ReadAloudSettings() {
 
   return (
     <Group label={t('readAloud')}>
-      <GroupRow icon="volume-2" label={t('speed')} end={stepper} />
+      <GroupRow icon="volume-2" label={t('speed')} control={stepper} />
       <GroupRow
         icon={current ? 'stop-circle' : 'play-circle'}
         label={t(current ? 'stop' : 'sample')}

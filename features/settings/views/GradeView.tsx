@@ -40,7 +40,7 @@ function Welcome({ onChoose }: { onChoose(gradeId: GradeId): void }) {
   return (
     <ScrollView role="main" style={{ marginTop: top }} contentContainerStyle={[styles.page, padding]}>
       <View style={styles.masthead}>
-        <Image source={require('@/assets/mark.png')} alt="" style={styles.mark} />
+        <Image source={require('@/assets/mark.png')} accessibilityLabel="" style={styles.mark} />
         <Text variant="title" style={styles.name} maxFontSizeMultiplier={1.2}>
           {common('appName')}
         </Text>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { clamp, Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useDownloadCount } from '@/features/downloads';
 import { useCommonText, useIsRtl } from '@/lib/i18n';
 import { Icon, Tap, Text } from '@/shared';
@@ -14,6 +14,8 @@ export const TABS = [
   { name: 'simulations', icon: 'aperture' },
 ] as const;
 
+/** Any narrower, and the longest name would touch the pill's edge. */
+const MIN_WIDTH = 312;
 const MAX_WIDTH = 440;
 const BORDER = 1;
 const SLIDE = { duration: motion.slide, easing: Easing.out(Easing.cubic) };
@@ -23,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const common = useCommonText();
   const styles = useStyles();
   const downloadsInProgress = useDownloadCount();
-  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * space.md);
+  const width = clamp(useWindowDimensions().width - 2 * space.md, MIN_WIDTH, MAX_WIDTH);
   const slot = (width - 2 * (space.xs + BORDER)) / TABS.length;
   const shift = state.index * slot * (useIsRtl() ? -1 : 1);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(shift, SLIDE) }] }));

@@ -22,7 +22,13 @@ export function SimulationView() {
     <SafeAreaView role="main" style={styles.screen}>
       <View style={styles.bar}>
         <BackArrow tone="plain" />
-        <Text variant="book" role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="book"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {simulation?.title ?? common('simulations')}
         </Text>
         {simulation && (

@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import { formatGrade, useCommonText } from '@/lib/i18n';
 import { useConnection } from '@/lib/services';
 import { useSetting } from '@/lib/settings';
 import { ScrollScreen, Text } from '@/shared';
+import { size, space } from '@/theme';
 import { NeedsConnection } from '../components/NeedsConnection';
 import { SimulationGroup } from '../components/SimulationGroup';
 import { useSimulations } from '../hooks/useSimulations';
@@ -16,16 +18,23 @@ export function SimulationsView() {
   const ofGrade = useSimulations().filter((one) => one.gradeId === gradeId);
 
   return (
-    <ScrollScreen title={common('simulations')} subtitle={gradeId ? formatGrade(gradeId) : undefined}>
+    <ScrollScreen
+      title={common('simulations')}
+      subtitle={gradeId ? formatGrade(gradeId) : undefined}
+      maxWidth={size.grid}
+    >
       {online ? (
         <>
-          {SUBJECTS.map((subject) => (
-            <SimulationGroup
-              key={subject}
-              label={t(subject)}
-              simulations={ofGrade.filter((one) => one.subject === subject)}
-            />
-          ))}
+          <View style={styles.subjects}>
+            {SUBJECTS.map((subject) => (
+              <View key={subject} style={styles.subject}>
+                <SimulationGroup
+                  label={t(subject)}
+                  simulations={ofGrade.filter((one) => one.subject === subject)}
+                />
+              </View>
+            ))}
+          </View>
           <Text variant="caption" color="muted" align="center">
             {t('credit')}
           </Text>
@@ -36,3 +45,8 @@ export function SimulationsView() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  subjects: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xl, columnGap: space.md },
+  subject: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
+});

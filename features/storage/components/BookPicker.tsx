@@ -64,8 +64,8 @@ export function BookPicker({ volumes }: { volumes: readonly Volume[] }) {
       {books.length === 0 ? (
         <EmptyState icon="book" title={t('noBooks')} message={t(`noBooks_${from}`)} />
       ) : (
-        <View style={styles.line}>
-          <View style={styles.fill}>
+        <View style={[styles.line, styles.wrapping]}>
+          <View style={styles.tally}>
             <Text variant="strong">
               {joinFacts(
                 t('chosen', { chosen: chosen.length, total: books.length }),
@@ -99,7 +99,7 @@ export function BookPicker({ volumes }: { volumes: readonly Volume[] }) {
       />
       {books.length > 0 && (
         <View style={[styles.footer, padding]}>
-          <Text variant="caption" color="muted" align="center">
+          <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.3}>
             {t('difference')}
           </Text>
           <View style={styles.line}>
@@ -123,6 +123,8 @@ export function BookPicker({ volumes }: { volumes: readonly Volume[] }) {
 const useStyles = themedStyles((colors) => ({
   header: { gap: space.lg, paddingBottom: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  tally: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   footer: { gap: space.md, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
 }));
