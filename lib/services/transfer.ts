@@ -49,7 +49,8 @@ export interface RangeResult {
 export class TransferError extends Error {
   override readonly name = 'TransferError';
   constructor(
-    readonly fault: 'network' | 'overlong' | 'aborted',
+    /** A browser withholds an error page that has no CORS header (`hidden`), and a `compressed` range. */
+    readonly fault: 'network' | 'hidden' | 'compressed' | 'overlong' | 'aborted',
     detail: string = fault,
   ) {
     super(detail);

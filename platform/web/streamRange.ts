@@ -7,6 +7,7 @@ import {
   type Verdict,
 } from '@/lib/services/transfer';
 import { chunksOf } from './chunks';
+import { fetchReply } from './fetchReply';
 import type { Job } from './job';
 import { openPartial, type PartialFile } from './partialFile';
 
@@ -16,15 +17,11 @@ export type Judge = (head: ReplyHead) => Verdict | Promise<Verdict>;
 /** A browser drops unread bytes when a connection breaks, so this many are read ahead of the verdict. */
 const READ_AHEAD_BYTES = 4 * 1024 * 1024;
 
-function cut(error: unknown): never {
-  throw new TransferError('network', String(error));
-}
-
 async function* bodyOf(response: Response) {
   try {
     if (response.body) yield* chunksOf(response.body);
   } catch (error) {
-    cut(error);
+    throw new TransferError('network', String(error));
   }
 }
 
@@ -40,10 +37,10 @@ const headOf = ({ status, url, headers }: Response, early: Uint8Array[]): ReplyH
 
 /** Streams one reply into a partial file. The request ends with the job. */
 export async function streamRange(request: StreamRequest, judge: Judge, job: Job): Promise<RangeResult> {
-  const { url, headers, path, maxSize } = request;
+  const { path, maxSize } = request;
   const unwanted = new AbortController();
   const signal = AbortSignal.any([job.signal, unwanted.signal]);
-  const response = await fetch(url, { headers, signal, cache: 'no-store', credentials: 'omit' }).catch(cut);
+  const response = await fetchReply({ ...request, signal });
 
   const early: Uint8Array[] = [];
   let earlyBytes = 0;

@@ -10,7 +10,8 @@ export interface Script {
   redirect?: boolean;
   noLength?: boolean;
   /** Compresses the body when the request allows it. */
-  gzip?: boolean;
+  gzip?: boolean | 'always';
+  noCors?: boolean;
   /** Sends this much of the body, then holds the connection until `/cut` is requested. */
   stopAfter?: number;
   dropConnection?: boolean;
@@ -24,7 +25,7 @@ export function startReplyServer() {
     const url = new URL(request.url, 'http://localhost');
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Access-Control-Expose-Headers', '*');
-    if (request.method !== 'GET') return response.writeHead(405).end();
+    if (request.method === 'OPTIONS') return response.writeHead(405).end();
     if (url.pathname === '/cut') {
       held.splice(0).forEach((reply) => reply.destroy());
       return response.end();
@@ -32,6 +33,7 @@ export function startReplyServer() {
 
     const script: Script = JSON.parse(url.searchParams.get('script'));
     if (script.dropConnection) return response.destroy();
+    if (script.noCors) response.removeHeader('Access-Control-Allow-Origin');
     if (script.errorStatus)
       return response.writeHead(script.errorStatus, { 'Retry-After': 7 }).end('<html>Busy');
     if (script.redirect && url.pathname !== '/moved') {
@@ -41,7 +43,8 @@ export function startReplyServer() {
     const range = script.ignoreRange ? null : request.headers.range?.match(/(\d+)-(\d*)/);
     const start = Number(range?.[1] ?? 0);
     const end = range?.[2] ? Number(range[2]) + 1 : script.size;
-    const gzip = script.gzip && request.headers['accept-encoding']?.includes('gzip');
+    const gzip =
+      script.gzip === 'always' || (script.gzip && request.headers['accept-encoding']?.includes('gzip'));
     const body = gzip ? gzipSync(sample(start, end)) : sample(start, end);
     response.writeHead(range ? 206 : 200, {
       'Cache-Control': 'max-age=3600',

@@ -4,6 +4,7 @@ const SIZE = 400_000;
 
 const both = (outer, inner) => (ask, answer) => outer(ask, (heard) => inner(heard, answer));
 const answeredBy = (url: string) => (ask, answer) => ({ ...answer(ask), url });
+const withoutCors = (ask, answer) => ({ ...answer(ask), headers: { 'access-control-allow-origin': '' } });
 
 /** Each fault, and how the book ends when it lasts: ready, or a state and its problem. */
 const CASES = [
@@ -18,7 +19,12 @@ const CASES = [
   ['no Content-Length', faults.noContentLength(), 'ready'],
   ['a redirect to another HTTPS host', answeredBy('https://cdn.example/a'), 'ready'],
   ['a redirect down to HTTP', answeredBy('http://cdn.example/a'), 'failed insecure_redirect'],
-  ['gzip', faults.gzip(), { web: 'paused offline', android: 'ready', ios: 'ready' }],
+  ['gzip', faults.gzip(), 'ready'],
+  [
+    'an error page with no CORS header',
+    both(withoutCors, faults.httpError(503)),
+    { web: 'failed bad_reply', android: 'failed server_busy', ios: 'failed server_busy' },
+  ],
   ['an overlong body', faults.overlongBody(), 'ready'],
   ['another file of the same size', faults.replaced(mockPdf(SIZE, 'other')), 'corrupt hash_mismatch'],
   ['another file of another size', faults.replaced(mockPdf(SIZE + 9, 'other')), 'failed file_changed'],

@@ -4,17 +4,22 @@ import { foldersOf } from './folders';
 import type { Job } from './job';
 import { downloadPlace, type LocalBook } from './localBook';
 import { runPipeline } from './pipeline';
-import { DownloadError } from './problems';
+import { DownloadError, type Problem } from './problems';
 import { NO_STREAK, planRetry } from './retryPolicy';
 import type { Setbacks } from './setbacks';
 import { shelfOf } from './shelf';
 import { spaceNeeded, spaceOf } from './space';
 
+const WITHHELD: Partial<Record<TransferError['fault'], Problem>> = {
+  hidden: 'bad_reply',
+  compressed: 'bad_range',
+};
+
 /** Only a file's own flaw makes a book corrupt. A dead engine says nothing about the file. */
 function explain(error: unknown, neededBytes: number): DownloadError {
   if (error instanceof DownloadError) return error;
   if (error instanceof BadFileError) return new DownloadError(error.flaw);
-  if (error instanceof TransferError) return new DownloadError('offline');
+  if (error instanceof TransferError) return new DownloadError(WITHHELD[error.fault] ?? 'offline');
   if (!(error instanceof StorageError)) return new DownloadError('engine_error');
   if (error.fault === 'full') return new DownloadError('no_space', { neededBytes });
   return new DownloadError(error.fault === 'unavailable' ? 'card_missing' : 'storage_error');

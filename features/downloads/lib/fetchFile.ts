@@ -109,10 +109,8 @@ export async function fetchFile(
 ): Promise<Fetched> {
   const size = place.source.sizeBytes;
   const shaky = job.bytesDone > 0 || streak.wastedBytes > 0;
-  const { bad_range: botched = 0, offline: unanswered = 0 } = streak.tries;
-  // A browser reports a compressed range as a network error. With nothing to lose, it asks without one.
   const nothingToLose = services.transfer.streams && job.bytesDone === 0;
-  let distrustRanges = botched >= RANGE_TRIES || (nothingToLose && unanswered > 0);
+  let distrustRanges = (streak.tries.bad_range ?? 0) >= (nothingToLose ? 1 : RANGE_TRIES);
   let best = distrustRanges ? 0 : job.bytesDone;
   let bytesPerSecond = 0;
   let fetched: Fetched = { clean: false };

@@ -41,6 +41,12 @@ test('never gives up while offline', () => {
   expect(new Set(waits(times(200, failure('offline', { online: false }))))).toEqual(new Set([30]));
 });
 
+test('blames the connection for a lasting failure only while the device is offline', () => {
+  const first = planRetry(NO_STREAK, failure('offline'), 0);
+  const again = (online) => planRetry(first.streak, failure('offline', { online }), 0).problem;
+  expect([first.problem, again(true), again(false)]).toEqual(['offline', 'stalled', 'offline']);
+});
+
 test('stops paying for cut replies that add nothing', () => {
   expect(waits(times(5, failure('offline', { bytesReceived: 50 })))).toEqual([5, 5, 8, 16, null]);
 });

@@ -68,10 +68,12 @@ export function planRetry(earlier: Streak, attempt: Attempt, random: number): Re
   const streak = { ...carried, tries: { ...carried.tries, [problem]: tries } };
   const burnsData = cut && tries > BACKOFF_SECONDS.length && streak.wastedBytes > attempt.size;
   if (burnsData) return { problem: 'bad_reply', streak, delayMs: null };
-  if (tries > (RETRIES[problem] ?? 0)) return { problem, streak, delayMs: null };
+  // With the device connected, a host that stays out of reach is not a lost connection.
+  const named = cut && tries > 1 ? 'stalled' : problem;
+  if (tries > (RETRIES[problem] ?? 0)) return { problem: named, streak, delayMs: null };
 
   const seconds = BACKOFF_SECONDS[tries - 1];
   const backoff = (seconds ? seconds * 1000 : LONGEST_BACKOFF_MS) * (1 + JITTER * random);
   const least = cut ? RECONNECT_MS : Math.min(detail.retryAfterMs ?? 0, LONGEST_RETRY_AFTER_MS);
-  return { problem, streak, delayMs: Math.round(Math.max(backoff, least)) };
+  return { problem: named, streak, delayMs: Math.round(Math.max(backoff, least)) };
 }

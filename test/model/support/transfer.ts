@@ -71,7 +71,8 @@ export function memoryTransfer(device, files): Transfer {
     const { head, isCut, receive } = await exchange(request);
     if (isCut && head.opening.length < OPENING_BYTES) throw new TransferError('network');
     // Chromium refuses a compressed answer to a Range request.
-    if (request.headers.Range && head.headers['content-encoding']) throw new TransferError('network');
+    if (request.headers.Range && head.headers['content-encoding']) throw new TransferError('compressed');
+    if (head.headers['access-control-allow-origin'] === '') throw new TransferError('hidden');
     const verdict = request.judge(head);
     if (verdict.action === 'discard') return {};
     await receive(await openPartial(request, verdict));
