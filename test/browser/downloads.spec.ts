@@ -32,7 +32,7 @@ test('acceptance 2: a book downloads, and appears in the Library', async ({ app,
   await app
     .row('math')
     .getByRole('button', { name: /^Download/ })
-    .dblclick({ delay: 80 });
+    .click({ clickCount: 3, delay: 80 });
   await expect(app.state('math')).toHaveText('Downloading 40%');
   await expect(app.row('math')).toContainText(/81\d KB of 2 MB/);
   expect(await app.row('art').boundingBox()).toEqual(place);

@@ -71,7 +71,7 @@ it.each([
   expect(fetching).not.toHaveBeenCalled();
 });
 
-it('refreshes on a pull, survives a double tap, and keeps the app alive until a pause', async () => {
+it('refreshes on a pull, survives a burst of taps, and keeps the app alive until a pause', async () => {
   const records = [];
   const services = await show({
     fetch: async () => ({ url: 'https://books.example/', body: JSON.stringify(records) }),
@@ -86,11 +86,11 @@ it('refreshes on a pull, survives a double tap, and keeps the app alive until a 
   await screen.findByText('Downloading 0%');
 
   expect(button).toHaveAccessibleName('Pause Math 1');
-  await tapAt(button, 200);
+  for (const ms of [200, 400]) await tapAt(button, ms);
   expect(notice()).toEqual({ title: 'Downloading 1 book', detail: '0% of 1 MB', progress: 0 });
   await act(() => i18n.changeLanguage('ar'));
   expect(notice().title).toBe('جارٍ تنزيل كتاب واحد');
 
-  await tapAt(button, 400);
+  await tapAt(button, 800);
   await waitFor(() => expect(notice()).toBeNull());
 });

@@ -1,8 +1,8 @@
 import type { MouseEvent } from 'react';
 
-/** Ignores the second half of a double click, which would land on the button that replaced the one clicked. */
+/** Ignores the rest of a burst of clicks, which would land on the button that replaced the one clicked. */
 export function useFirstTap(onTap: () => void): (event: MouseEvent) => void {
   return ({ detail: clicks }) => {
-    if (clicks !== 2) onTap();
+    if (clicks < 2) onTap();
   };
 }
