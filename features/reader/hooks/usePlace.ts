@@ -1,17 +1,16 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { booksOf, type ReadyBook } from '@/features/downloads';
 import { useServices } from '@/lib/services';
 import { parsePage } from '../lib/pages';
 import { clamp } from '../lib/zoom';
-
-type Params = { page?: string; find?: string };
+import { useReaderParams, type ReaderParams } from './useReaderParams';
 
 /** The open page and the phrase marked on it. They live in the route, and the book remembers the page. */
 export function usePlace({ bookId, lastPage, pageCount }: ReadyBook) {
   const books = booksOf(useServices());
-  const navigation = useNavigation<{ setParams(params: Params): void }>();
-  const params = useLocalSearchParams<Params>();
+  const navigation = useNavigation<{ setParams(params: Partial<ReaderParams>): void }>();
+  const params = useReaderParams();
   const page = clamp(parsePage(String(params.page)) ?? lastPage, 1, pageCount);
 
   // Losing the bookmark is no reason to interrupt reading.

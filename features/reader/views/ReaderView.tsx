@@ -1,10 +1,11 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { BookUnavailable, useReadyBook } from '@/features/downloads';
 import { useCommonText } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { Screen } from '@/shared';
 import { Reader } from '../components/Reader';
+import { useReaderParams } from '../hooks/useReaderParams';
 
 /** iOS's swipe to go back would fight with turning pages and drawing. */
 const NO_BACK_SWIPE = { gestureEnabled: false };
@@ -12,7 +13,7 @@ const NO_BACK_SWIPE = { gestureEnabled: false };
 export function ReaderView() {
   const t = useCommonText();
   const { pdf } = useServices();
-  const { bookId } = useLocalSearchParams<{ bookId: string }>();
+  const { bookId } = useReaderParams();
   const book = useReadyBook(bookId);
   const [attempt, setAttempt] = useState(0);
 

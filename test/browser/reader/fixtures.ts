@@ -4,7 +4,7 @@ import { test as base } from '../support';
 import { driveReader } from './driver';
 
 type Reader = ReturnType<typeof driveReader> & {
-  /** Downloads a book with the id "book", and opens it from the Library. */
+  /** Downloads a book with the id "book" by default, and opens it from the Library. */
   open(book?: Partial<NewBook>): Promise<void>;
   /** Opens it again from the Library. */
   reopen(): Promise<void>;
@@ -19,9 +19,9 @@ export const test = base.extend<{ reader: Reader }>({
         .first()
         .click();
     async function open(book = {}) {
-      host.publish({ id: 'book', title: 'Fractions', file: makePdf({ pages: 16 }), ...book });
+      const { id } = host.publish({ id: 'book', title: 'Fractions', file: makePdf({ pages: 16 }), ...book });
       await app.open('/downloads', { gradeId: '5' });
-      await app.download('book');
+      await app.download(id);
       await app.tab('library');
       await reopen();
       await reader.expectPage(1);
