@@ -1,3 +1,4 @@
+import { runtimeUrl } from '@/lib/runtimeFiles';
 import type { FileStore, Services, Volumes } from '@/lib/services';
 import { death, type EngineHost } from '@/modules/engine';
 import { createEngineServices } from './engineServices';
@@ -5,8 +6,10 @@ import { pathOf } from './locate';
 
 const host: EngineHost = {
   spawn(onMessage) {
-    const name = `engine ${crypto.randomUUID()}`;
-    const worker = new Worker('/runtime/engine.worker.js', { name });
+    const wasm = { pdfium: runtimeUrl('pdfium.wasm'), unrar: runtimeUrl('unrar.wasm') };
+    // A worker knows its name before its first message.
+    const name = JSON.stringify({ id: crypto.randomUUID(), wasm });
+    const worker = new Worker(runtimeUrl('engine.worker.js'), { name });
     worker.onmessage = ({ data }) => onMessage(data);
     worker.onerror = ({ message }) => onMessage(death(message ?? 'The engine did not load'));
     return {

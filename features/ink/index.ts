@@ -7,4 +7,5 @@ export { useInkedPages, useStrokes } from './hooks/useBookInk';
 export { useInk, type Ink } from './hooks/useInk';
 export type { Finger } from './lib/fingers';
 export type { Nib } from './lib/stroke';
+export { fetchDrawing } from './skia/load';
 export { takeSnapshot } from './snapshot';

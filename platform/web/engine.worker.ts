@@ -32,4 +32,4 @@ const disk: Disk = {
 };
 
 void navigator.locks.request(self.name, () => new Promise(() => {}));
-serve(disk, { pdfium: '/runtime/pdfium.wasm', unrar: '/runtime/unrar.wasm' });
+serve(disk, JSON.parse(self.name).wasm);

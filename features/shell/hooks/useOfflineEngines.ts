@@ -1,0 +1,2 @@
+/** A phone has its engines built in. */
+export function useOfflineEngines(): void {}
