@@ -8,7 +8,7 @@ const fetching = new Map<RuntimeFile, Promise<void>>();
 
 /** The kept copy if there is one, which needs no connection. */
 export const runtimeUrl = (name: RuntimeFile): string =>
-  kept.get(name) ?? `${location.origin}/runtime/${name}`;
+  kept.get(name) ?? `${window.location.origin}/runtime/${name}`;
 
 async function fetchCopy(name: RuntimeFile): Promise<void> {
   const reply = await fetch(runtimeUrl(name), { priority: 'low' });
