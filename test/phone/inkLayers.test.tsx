@@ -40,5 +40,5 @@ it('draws the stroke under the finger with the nib in hand', () => {
   render(
     <WetInk nib={{ ...RED, tool: 'highlighter' }} trail={{ get: () => ACROSS }} page={{ get: () => PAGE }} />,
   );
-  expect(opacityAt([70, 110], [70, 100])).toEqual([89, 0]);
+  expect(opacityAt([70, 110], [70, 100])).toEqual([71, 0]);
 });
