@@ -7,8 +7,7 @@ const kept = new Map<RuntimeFile, string>();
 const fetching = new Map<RuntimeFile, Promise<void>>();
 
 /** The kept copy if there is one, which needs no connection. */
-export const runtimeUrl = (name: RuntimeFile): string =>
-  kept.get(name) ?? `${window.location.origin}/runtime/${name}`;
+export const runtimeUrl = (name: RuntimeFile): string => kept.get(name) ?? `/runtime/${name}`;
 
 async function fetchCopy(name: RuntimeFile): Promise<void> {
   const reply = await fetch(runtimeUrl(name), { priority: 'low' });

@@ -4,9 +4,12 @@ import { death, type EngineHost } from '@/modules/engine';
 import { createEngineServices } from './engineServices';
 import { pathOf } from './locate';
 
+/** A worker made from a kept copy has no address to resolve a path against. */
+const absolute = (url: string) => new URL(url, location.origin).href;
+
 const host: EngineHost = {
   spawn(onMessage) {
-    const wasm = { pdfium: runtimeUrl('pdfium.wasm'), unrar: runtimeUrl('unrar.wasm') };
+    const wasm = { pdfium: absolute(runtimeUrl('pdfium.wasm')), unrar: absolute(runtimeUrl('unrar.wasm')) };
     // A worker knows its name before its first message.
     const name = JSON.stringify({ id: crypto.randomUUID(), wasm });
     const worker = new Worker(runtimeUrl('engine.worker.js'), { name });
