@@ -31,6 +31,22 @@ test('data from a newer release is left untouched, with a message', async ({ app
   expect(await stored()).toEqual(before);
 });
 
+test('a second tab takes over, and the first comes back with what it saved', async ({
+  app,
+  context,
+  page,
+}) => {
+  await app.open('/settings', { gradeId: '5' });
+  await page.getByRole('radio', { name: 'Day' }).click();
+  const second = await context.newPage();
+  await second.goto(page.url());
+  await second.getByRole('radio', { name: 'Night' }).click();
+
+  await page.getByRole('button', { name: 'Use here' }).click();
+  await expect(page.getByRole('radio', { name: 'Night' })).toBeChecked();
+  await expect(second.getByText('Kurrasa is open in another tab')).toBeVisible();
+});
+
 test('an unexpected error and an unknown link each show a way back', async ({ app, page }) => {
   await app.seed('note', { note: noteRecord() });
   await app.open('/nowhere', { gradeId: '5' });

@@ -8,13 +8,16 @@ import { checkFormat, NewerFormatError } from '@/lib/persistence';
 import { useServices, type Services } from '@/lib/services';
 import { settingsOf } from '@/lib/settings';
 import { SERIF } from '@/theme';
+import { claimData } from '../lib/claimData';
 
-type LaunchState = 'loading' | 'ready' | 'newer_format' | 'unreadable';
+type LaunchState = 'loading' | 'ready' | 'elsewhere' | 'newer_format' | 'unreadable';
 
 /** Only what the first screen shows. Notes, ink, the startup scan and the engines come later. */
-async function loadFirstScreen(services: Services): Promise<void> {
+async function loadFirstScreen(services: Services): Promise<LaunchState> {
+  const claimed = await claimData();
   await checkFormat(services.keyValue);
   await Promise.all([settingsOf(services).load(), catalogOf(services).load(), booksOf(services).load()]);
+  return claimed ? 'ready' : 'elsewhere';
 }
 
 export function useLaunch(): { state: LaunchState; retry(): void } {
@@ -24,9 +27,8 @@ export function useLaunch(): { state: LaunchState; retry(): void } {
 
   useEffect(() => {
     if (state !== 'loading') return;
-    loadFirstScreen(services).then(
-      () => setState('ready'),
-      (error: unknown) => setState(error instanceof NewerFormatError ? 'newer_format' : 'unreadable'),
+    loadFirstScreen(services).then(setState, (error: unknown) =>
+      setState(error instanceof NewerFormatError ? 'newer_format' : 'unreadable'),
     );
   }, [services, state]);
 

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -25,6 +26,11 @@ export function RootLayout() {
   return (
     <Look>
       {state === 'ready' && <Screens />}
+      {state === 'elsewhere' && (
+        <Notice icon="copy" title={t('elsewhereTitle')} message={t('elsewhereMessage')}>
+          <Button label={t('useHere')} onPress={() => reloadAppAsync()} />
+        </Notice>
+      )}
       {state === 'newer_format' && (
         <Notice icon="arrow-up-circle" title={t('newerTitle')} message={t('newerMessage')} />
       )}
