@@ -23,7 +23,8 @@ const label = (maxLength: number) =>
 const digits = v.pipe(v.string(), v.trim(), v.digits(), v.transform(Number));
 
 export const CatalogBookSchema = v.object({
-  id: text(200),
+  // These two cannot be a segment of the Reader's address.
+  id: v.pipe(text(200), v.notValues(['.', '..'])),
   gradeId: v.pipe(text(2), v.toLowerCase(), v.picklist(GRADE_IDS)),
   subject: label(200),
   title: label(1000),

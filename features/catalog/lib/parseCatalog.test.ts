@@ -40,6 +40,7 @@ test.each([
   { fileUrl: 'http://localhost/a.pdf' },
   { fileUrl: 'file:///a.pdf' },
   { id: 'g5-math-1' },
+  { id: '..' },
 ])('a record with %j is skipped and counted', (flaw) => {
   const parsed = parse(catalogRecord(), catalogRecord({ id: 'other', ...flaw }));
   expect(parsed).toEqual({ books: [catalogRecord()], skipped: 1 });
