@@ -12,7 +12,8 @@ export const HOST_PREFIX = '/ministry';
 const BUILDS = join(CACHE, 'web');
 const SOURCES = [
   ...['app', 'assets', 'features', 'lib', 'modules', 'platform', 'scripts', 'shared', 'theme'],
-  ...['index.ts', 'start.tsx', 'public/index.html', 'app.json', 'metro.config.js', 'package-lock.json'],
+  ...['index.ts', 'start.tsx', 'public/index.html', 'app.json', 'package-lock.json'],
+  ...['babel.config.js', 'metro.config.js'],
 ];
 const ENTRIES = {
   production: { project: '.', sources: SOURCES, flags: [] },
