@@ -22,7 +22,6 @@ for (const look of [
     host,
     page,
   }) => {
-    await page.route('https://**', (route) => route.abort());
     host.publish({ id: 'science', file: makePdf({ pages: 3 }) });
     host.publish({ id: 'art', isNew: true, file: makePdf({ pages: 1 }) });
     await app.seed('note', { note: noteRecord(), other: noteRecord({ id: 'other', bookId: 'art' }) });
