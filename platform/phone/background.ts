@@ -1,5 +1,6 @@
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import service from 'react-native-background-actions';
+import { delay } from '@/lib/delay';
 import type { Background, ProgressNotice } from '@/lib/services';
 
 /** Android drops notifications that change several times a second. */
@@ -28,7 +29,7 @@ export function createBackground(): Background {
     try {
       let shown: ProgressNotice | undefined;
       for (;;) {
-        await new Promise((resolve) => setTimeout(resolve, REFRESH_MS));
+        await delay(REFRESH_MS);
         if (!notice || Date.now() > endsAt) break;
         if (notice !== shown) await service.updateNotification(notificationOf((shown = notice)));
       }

@@ -1,3 +1,4 @@
+import { delay } from '@/lib/delay';
 import type { StorageFault } from '@/lib/services/files';
 
 /** The parts of the origin private file system that TypeScript's DOM types leave out. */
@@ -59,7 +60,7 @@ export async function onceUnlocked<T>(work: () => Promise<T>): Promise<T> {
       return await work();
     } catch (error) {
       if ((error as Error).name !== 'NoModificationAllowedError' || performance.now() > deadline) throw error;
-      await new Promise((resolve) => setTimeout(resolve, LOCK_POLL_MS));
+      await delay(LOCK_POLL_MS);
     }
   }
 }

@@ -1,4 +1,5 @@
 import { catalogOf } from '@/features/catalog';
+import { delay } from '@/lib/delay';
 import type { Services, StorageRoot } from '@/lib/services';
 import { settingsOf } from '@/lib/settings';
 import { createTurns } from '@/lib/turns';
@@ -26,7 +27,7 @@ export function createCommands(services: Services) {
       let restedAt = Date.now();
       for (const [index, item] of list().entries()) {
         if (Date.now() - restedAt >= SLICE_MS) {
-          await new Promise((resolve) => setTimeout(resolve, 0));
+          await delay(0);
           restedAt = Date.now();
         }
         await act(item, index);

@@ -1,11 +1,12 @@
 import { notesOf } from '@/features/notes';
+import { delay } from '@/lib/delay';
 import { perApp } from '@/lib/services';
 import { createStudio, type Clock } from './studio';
 import { createTakes } from './takes';
 
 const CLOCK: Clock = {
   now: () => performance.now(),
-  wait: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+  wait: delay,
 };
 
 export const takesOf = perApp((services) =>

@@ -1,4 +1,5 @@
 import type { ReadyBook } from '@/features/downloads';
+import { delay } from '@/lib/delay';
 import { createFindings, type SearchResult } from './findings';
 import type { Pages, Part, TextStore } from './textStore';
 
@@ -73,7 +74,7 @@ export function createSearcher(store: TextStore, keptCharacters = KEPT_CHARACTER
       if (pages || failures.has(part.key)) take(part, pages);
       else unmade.push(part);
       if (mustReport()) report('reading');
-      if (mustPause()) await new Promise((resume) => setTimeout(resume));
+      if (mustPause()) await delay(0);
     }
 
     for (const part of unmade) {
