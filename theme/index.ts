@@ -1,4 +1,4 @@
-export type { ColorName, Colors } from './colors';
+export type { ColorName } from './colors';
 export { ThemeContext, themedStyles, THEMES, useColors, type Theme } from './context';
 export { motion, radius, size, space } from './metrics';
 export { paperTheme } from './paper';

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/lib/i18n';
 
-export const { text, useText } = defineStrings(
+export const { useText } = defineStrings(
   'reader',
   {
     nextPage: 'Next page',

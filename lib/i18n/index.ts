@@ -2,5 +2,5 @@ export { commonText, useCommonText } from './common';
 export { defineStrings } from './defineStrings';
 export { directionOf, hasArabic, withoutIsolates } from './direction';
 export { formatBytes, formatClock, formatDate, formatGrade, joinFacts, MB } from './format';
-export { currentLanguage, i18n, type Language } from './instance';
+export { i18n, type Language } from './instance';
 export { LanguageContext, useIsRtl, useLanguage } from './language';
