@@ -1,6 +1,7 @@
-import { batch, observablePrimitive, type ObservablePrimitive } from '@legendapp/state';
+import { batch, observablePrimitive } from '@legendapp/state';
 import * as v from 'valibot';
 import type { KeyValueStore } from '../services';
+import { createTrackedMap } from '../tracked';
 import { createTurns } from '../turns';
 import { KEY_PREFIX } from './keys';
 
@@ -11,8 +12,7 @@ import { KEY_PREFIX } from './keys';
 export class Table<T> {
   private readonly prefix: string;
   private readonly stored: v.GenericSchema<string, T>;
-  private readonly records = new Map<string, T>();
-  private readonly revisions = new Map<string, ObservablePrimitive<number>>();
+  private readonly records = createTrackedMap<T>();
   private readonly revision$ = observablePrimitive(0);
   /** Ids whose stored value is already reflected in memory. */
   private readonly known = new Set<string>();
@@ -31,16 +31,13 @@ export class Table<T> {
   }
 
   get(id: string): T | undefined {
-    const revision$ = this.revisions.get(id) ?? observablePrimitive(0);
-    this.revisions.set(id, revision$);
-    revision$.get();
     return this.records.get(id);
   }
 
   /** The loaded records. The same array until one of them changes. */
   all(): readonly T[] {
     this.revision$.get();
-    return (this.list ??= [...this.records.values()]);
+    return (this.list ??= [...this.records.untracked.values()]);
   }
 
   isLoaded(): boolean {
@@ -109,13 +106,13 @@ export class Table<T> {
   }
 
   private async read(id: string): Promise<T | undefined> {
-    if (this.known.has(id)) return this.records.get(id);
+    if (this.known.has(id)) return this.records.untracked.get(id);
     const text = await this.store.getItem(this.prefix + id);
     const parsed = v.safeParse(this.stored, text);
     if (parsed.success) this.publish([[id, parsed.output]]);
     else if (text !== null) await this.setAside(id, text);
     this.known.add(id);
-    return this.records.get(id);
+    return this.records.untracked.get(id);
   }
 
   private async setAside(id: string, text: string): Promise<void> {
@@ -124,16 +121,13 @@ export class Table<T> {
   }
 
   private publish(changes: readonly (readonly [string, T | undefined])[]): void {
-    const next = (revision: number) => revision + 1;
     batch(() => {
       for (const [id, record] of changes) {
-        if (record === undefined) this.records.delete(id);
-        else this.records.set(id, record);
+        this.records.set(id, record);
         this.known.add(id);
-        this.revisions.get(id)?.set(next);
       }
       this.list = null;
-      this.revision$.set(next);
+      this.revision$.set((revision) => revision + 1);
     });
   }
 }

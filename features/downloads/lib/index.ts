@@ -13,4 +13,3 @@ export { fileOf, folderOf, inside, type Place } from './paths';
 export { queueOf } from './queue';
 export { upkeepOf } from './scan';
 export { shelfOf } from './shelf';
-export { createTracked } from './tracked';

@@ -1,6 +1,7 @@
 import { observablePrimitive, observe } from '@legendapp/state';
 import { perApp } from '@/lib/services';
 import { settingsOf } from '@/lib/settings';
+import { createTracked, createTrackedMap } from '@/lib/tracked';
 import { attempt } from './attempt';
 import type { QueueState } from './bookView';
 import { Job, type Progress } from './job';
@@ -11,7 +12,6 @@ import { createSetbacks } from './setbacks';
 import { shelfOf } from './shelf';
 import { createSteady } from './steady';
 import { createSummariser, type QueueSummary } from './summary';
-import { createTracked, createTrackedMap } from './tracked';
 
 /** Runs the books that the records ask for, two transfers at a time and one job for each book. */
 export const queueOf = perApp((services) => {

@@ -1,6 +1,6 @@
+import { createTrackedMap } from '@/lib/tracked';
 import type { Problem } from './problems';
 import { NO_STREAK, retriesItself, type Streak } from './retryPolicy';
-import { createTrackedMap } from './tracked';
 
 /** Why a book is not running, and what it waits for. Kept in memory: a new launch tries again. */
 export interface Setback {

@@ -2,6 +2,7 @@ import { observablePrimitive } from '@legendapp/state';
 import type { CatalogBook } from '@/features/catalog';
 import { Table } from '@/lib/persistence';
 import { perApp, type FileRef, type StorageRoot } from '@/lib/services';
+import { createTrackedMap } from '@/lib/tracked';
 import { createTurns } from '@/lib/turns';
 import { createChanges } from './changes';
 import { foldersOf } from './folders';
@@ -16,7 +17,6 @@ import {
 } from './localBook';
 import { folderOf, isAmong, keyOf } from './paths';
 import { DownloadError, type Loss } from './problems';
-import { createTrackedMap } from './tracked';
 import { transition, type BookEvent } from './transition';
 
 /** The books' records, and which of their files are within reach. Its getters are tracked. */

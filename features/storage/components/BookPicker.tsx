@@ -8,7 +8,7 @@ import { useServices, type StorageRoot, type Volume } from '@/lib/services';
 import { useSetting } from '@/lib/settings';
 import { Button, Chip, EmptyState, Segments, Text, useContentFrame } from '@/shared';
 import { space, themedStyles } from '@/theme';
-import { moverOf, storedBooks, type StoredBook } from '../lib';
+import { moverOf, storedBooks, totalBytes, type StoredBook } from '../lib';
 import { otherRoot } from '../lib/movePlan';
 import { useVolumeText } from '../strings/volumes';
 import { BookChoice } from './BookChoice';
@@ -33,7 +33,7 @@ export function BookPicker({ volumes }: { volumes: readonly Volume[] }) {
   );
   const chosen = books.filter(({ bookId }) => ticked.has(bookId));
   const allChosen = chosen.length === books.length;
-  const bytes = chosen.reduce((sum, book) => sum + book.bytes, 0);
+  const bytes = totalBytes(chosen);
   const freeBytes = volumes.find(({ root }) => root === to)?.freeBytes ?? 0;
 
   function turn(root: StorageRoot): void {

@@ -4,7 +4,7 @@ import { causeOf, useDownloadBooks } from '@/features/downloads';
 import { formatBytes, useCommonText } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { Button, EmptyState, goToTab, Group, GroupRow, showFailure } from '@/shared';
-import { cleanupOf, type CorruptBook } from '../lib';
+import { cleanupOf, totalBytes, type CorruptBook } from '../lib';
 import { backToSettings } from '../navigation';
 import { useCleanupText } from '../strings/cleanup';
 
@@ -16,7 +16,7 @@ export function CorruptBooks({ books }: { books: readonly CorruptBook[] }) {
   const download = useDownloadBooks();
   const [stage, setStage] = useState<'found' | 'removing' | 'removed'>('found');
   const bookIds = books.map(({ bookId }) => bookId);
-  const size = formatBytes(books.reduce((sum, { bytes }) => sum + bytes, 0));
+  const size = formatBytes(totalBytes(books));
 
   async function remove(): Promise<void> {
     setStage('removing');

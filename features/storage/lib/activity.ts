@@ -1,5 +1,5 @@
-import { createTracked } from '@/features/downloads';
 import type { WorkOptions } from '@/lib/services';
+import { createTracked } from '@/lib/tracked';
 
 const TICK_MS = 200;
 
@@ -18,7 +18,7 @@ export interface Step {
   run(options: WorkOptions): Promise<unknown>;
 }
 
-const totalBytes = (items: readonly { bytes: number }[]): number =>
+export const totalBytes = (items: readonly { bytes: number }[]): number =>
   items.reduce((sum, { bytes }) => sum + bytes, 0);
 
 const BEGINNING: WorkProgress = { title: null, booksDone: 0, booksTotal: 0, bytesDone: 0, bytesTotal: 0 };

@@ -1,5 +1,4 @@
-export type { WorkProgress } from './activity';
+export { totalBytes, type WorkProgress } from './activity';
 export { cleanupOf, type CleanupReport, type CorruptBook } from './cleanup';
-export type { MoveProblem } from './movePlan';
 export { moverOf, type MoveJob, type MoveResult } from './mover';
 export { bytesOfBooks, storedBooks, type StoredBook } from './usage';

@@ -1,6 +1,7 @@
-import { createTracked, queueOf, shelfOf, upkeepOf } from '@/features/downloads';
+import { queueOf, shelfOf, upkeepOf } from '@/features/downloads';
 import { Table } from '@/lib/persistence';
 import { perApp, StorageError, type StorageRoot } from '@/lib/services';
+import { createTracked } from '@/lib/tracked';
 import { createActivity } from './activity';
 import { MoveError, MovePlanSchema, type MovePlan, type MoveProblem } from './movePlan';
 import { createMove } from './moveSteps';
